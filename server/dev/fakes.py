@@ -1,0 +1,18 @@
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+
+
+@dataclass
+class OffsetClock:
+    offset: timedelta = timedelta()
+
+    def get_now(self) -> datetime:
+        return datetime.now(UTC) + self.offset
+
+
+@dataclass
+class FixedClock:
+    now: datetime
+
+    def get_now(self) -> datetime:
+        return self.now

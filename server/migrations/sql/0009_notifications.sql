@@ -1,0 +1,1 @@
+-- The outbox, notifications and device tokens.

@@ -1,0 +1,1 @@
+-- Account administration, activation codes and mail relays.

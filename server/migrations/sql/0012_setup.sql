@@ -1,0 +1,1 @@
+-- Rules for editing the calendar, enrolments and the timetable.

@@ -1,0 +1,1 @@
+-- Guardian contacts, student search, late arrivals and excuses.

@@ -1,0 +1,1 @@
+-- Imports of students, staff and timetables.

@@ -1,0 +1,1 @@
+-- Staff absences and cover distribution.

@@ -1,0 +1,1 @@
+-- Exit permits, the gate and classroom passes.

@@ -1,0 +1,1 @@
+-- Strategy logs and gifted nominations.

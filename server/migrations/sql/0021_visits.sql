@@ -1,0 +1,1 @@
+-- Classroom visits and their rubric.

@@ -1,0 +1,1 @@
+-- The operational plan and the self-evaluation.

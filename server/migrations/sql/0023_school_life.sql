@@ -1,0 +1,1 @@
+-- Activities, calendar events and recognition.

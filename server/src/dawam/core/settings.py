@@ -1,0 +1,22 @@
+from typing import Annotated
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings
+
+Secret = Annotated[SecretStr, Field(min_length=32)]
+
+
+class Settings(BaseSettings):
+    """Settings of the API and the worker, each read from the upper-case environment variable."""
+
+    database_url: str
+    database_pool_size: int = 10
+    redis_url: str
+    token_secret: Secret
+    encryption_key: Secret
+
+
+class OwnerSettings(BaseSettings):
+    """Settings of migrations and the operator CLI."""
+
+    migration_database_url: str

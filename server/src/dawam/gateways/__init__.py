@@ -1,0 +1,10 @@
+from dataclasses import dataclass
+
+from dawam.gateways.clock import Clock
+
+
+@dataclass(frozen=True, kw_only=True)
+class Gateways:
+    """What the server needs from outside. An entry point chooses the implementations."""
+
+    clock: Clock

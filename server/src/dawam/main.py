@@ -1,0 +1,12 @@
+"""The production API: `uvicorn --factory dawam.main:create_production_app`."""
+
+from fastapi import FastAPI
+
+from dawam.app import create_app
+from dawam.core.settings import Settings
+from dawam.gateways import Gateways
+from dawam.gateways.clock import SystemClock
+
+
+def create_production_app() -> FastAPI:
+    return create_app(Settings(), Gateways(clock=SystemClock()))

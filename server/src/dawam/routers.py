@@ -1,0 +1,19 @@
+"""Every feature's router, in alphabetical order."""
+
+from dawam.features.auth.router import router as auth_router
+from dawam.features.classes.router import router as classes_router
+from dawam.features.dashboard.router import router as dashboard_router
+from dawam.features.live.router import router as live_router
+from dawam.features.schools.router import router as schools_router
+from dawam.features.sheets.router import router as sheets_router
+from dawam.features.timetable.router import router as timetable_router
+
+ROUTERS = [
+    auth_router,
+    classes_router,
+    dashboard_router,
+    live_router,
+    schools_router,
+    sheets_router,
+    timetable_router,
+]
