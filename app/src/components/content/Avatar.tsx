@@ -1,0 +1,54 @@
+import { Image, type ImageSource } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { applyAlpha, useTheme, type StatusTone } from '../../theme';
+import { getInitial } from '../../utils';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+interface AvatarProps {
+  /** Shows this name's initial. */
+  name?: string;
+  /** Shows this text, such as a roster number, instead of an initial. */
+  text?: string;
+  icon?: IconComponent;
+  /** Covers the initial once it has loaded. */
+  image?: ImageSource;
+  tone?: StatusTone;
+  size?: number;
+}
+
+export function Avatar({
+  name = '',
+  text = getInitial(name),
+  icon,
+  image,
+  tone = 'accent',
+  size = 40,
+}: AvatarProps) {
+  const { getToneColor } = useTheme();
+
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full"
+      style={{ width: size, height: size, backgroundColor: applyAlpha(getToneColor(tone), 0.16) }}
+    >
+      {icon ? (
+        <Icon icon={icon} tone={tone} size={Math.round(size * 0.48)} />
+      ) : (
+        <Text
+          variant={size >= 64 ? 'display' : 'label'}
+          tone={tone}
+          align="center"
+          maxFontSizeMultiplier={1}
+        >
+          {text}
+        </Text>
+      )}
+      {image && (
+        <Image source={image} recyclingKey={image.uri} alt="" style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}

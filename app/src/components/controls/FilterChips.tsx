@@ -1,0 +1,41 @@
+import { ScrollView } from 'react-native';
+
+import { Text } from '../content/Text';
+import type { OptionValue, SingleChoiceProps } from './option';
+import { Touchable } from './Touchable';
+
+/** A horizontally scrolling single choice that extends to the screen's edges. */
+export function FilterChips<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+}: SingleChoiceProps<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={option.disabled}
+            onPress={() => onChange(option.value)}
+            className={`min-h-11 justify-center rounded-full border px-4 ${isSelected ? 'border-accent bg-accent' : 'border-line bg-card'}`}
+          >
+            <Text variant="caption" weight="semibold" tone={isSelected ? 'inverse' : 'foreground'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,65 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+
+import { colors } from '../../theme';
+import { CountBadge } from '../content/CountBadge';
+import { Text } from '../content/Text';
+import { Touchable } from '../controls/Touchable';
+
+const TAB_BAR_HEIGHT = 66;
+const MIN_BOTTOM_OFFSET = 12;
+
+/** Returns the distance from the bottom of the screen to the top of the floating tab bar. */
+export function getTabBarClearance(bottomInset: number): number {
+  return TAB_BAR_HEIGHT + Math.max(bottomInset, MIN_BOTTOM_OFFSET);
+}
+
+/** Reads each route's `title`, `tabBarIcon` and numeric `tabBarBadge` options. */
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  return (
+    <View
+      role="tablist"
+      className="absolute inset-x-3 flex-row rounded-full border border-line bg-raised p-1.5"
+      style={{ height: TAB_BAR_HEIGHT, bottom: Math.max(insets.bottom, MIN_BOTTOM_OFFSET) }}
+    >
+      {state.routes.map((route, index) => {
+        const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
+        const focused = index === state.index;
+
+        function openTab() {
+          const event = navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
+          if (!focused && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={title}
+            aria-selected={focused}
+            onPress={openTab}
+            className={`flex-1 items-center justify-center rounded-full pt-0.5 ${focused ? 'bg-accent' : 'bg-transparent'}`}
+          >
+            <View aria-hidden>
+              {tabBarIcon?.({ focused, color: focused ? colors.inverse : colors.muted, size: 20 })}
+              <CountBadge count={Number(tabBarBadge ?? 0)} />
+            </View>
+            <Text
+              variant="micro"
+              weight={focused ? 'bold' : 'regular'}
+              tone={focused ? 'inverse' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

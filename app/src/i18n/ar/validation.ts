@@ -1,0 +1,15 @@
+export const validation = {
+  required: 'هذا الحقل مطلوب',
+  invalid: 'القيمة غير صحيحة',
+  email: 'اكتب بريدًا صحيحًا، مثل name@school.sa',
+  number: 'اكتب رقمًا',
+  integer: 'اكتب عددًا صحيحًا بلا كسور',
+  minimum: 'أقل قيمة مقبولة {{limit}}',
+  maximum: 'أعلى قيمة مقبولة {{limit}}',
+  greaterThan: 'يجب أن تزيد القيمة على {{limit}}',
+  lessThan: 'يجب أن تقل القيمة عن {{limit}}',
+  minLength: 'الحد الأدنى لعدد الأحرف {{limit}}',
+  maxLength: 'الحد الأقصى لعدد الأحرف {{limit}}',
+  minItems: 'اختر {{limit}} على الأقل',
+  maxItems: 'اختر {{limit}} على الأكثر',
+};

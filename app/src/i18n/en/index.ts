@@ -1,0 +1,3 @@
+export { calendarNames } from './calendarNames';
+export { common } from './common';
+export { validation } from './validation';

@@ -1,0 +1,15 @@
+export const validation = {
+  required: 'This field is required',
+  invalid: 'This value is not valid',
+  email: 'Enter a valid email, such as name@school.sa',
+  number: 'Enter a number',
+  integer: 'Enter a whole number',
+  minimum: 'Must be at least {{limit}}',
+  maximum: 'Must be at most {{limit}}',
+  greaterThan: 'Must be greater than {{limit}}',
+  lessThan: 'Must be less than {{limit}}',
+  minLength: 'Use at least {{limit}} characters',
+  maxLength: 'Use at most {{limit}} characters',
+  minItems: 'Choose at least {{limit}}',
+  maxItems: 'Choose at most {{limit}}',
+};

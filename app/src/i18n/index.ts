@@ -1,0 +1,3 @@
+export * from './direction';
+export * from './errors';
+export * from './instance';
