@@ -9,8 +9,8 @@ export type TranslatedErrorCode = ErrorKeys<Features[keyof Features]>;
 /** The fields of the API client's error that the user interface reads. */
 interface RequestFailure {
   code?: string;
-  status?: number;
-  params?: Record<string, unknown>;
+  status?: number | null;
+  details?: Record<string, unknown>;
 }
 
 const messageKeysByCode = new Map(
@@ -25,10 +25,10 @@ export function readFailure(error: unknown): RequestFailure {
   return typeof error === 'object' && error !== null ? error : {};
 }
 
-/** Returns the user's message for `error.code`, with `error.params` interpolated. */
+/** Returns the user's message for `error.code`, with `error.details` interpolated. */
 export function translateError(error: unknown): string {
-  const { code = 'unknown', params } = readFailure(error);
-  const defaultValue = i18n.t('common.errors.unknown');
+  const { code = 'unexpected', details } = readFailure(error);
+  const defaultValue = i18n.t('common.errors.unexpected');
   const key = messageKeysByCode.get(code);
-  return key ? i18n.t(key, { defaultValue, replace: params }) : defaultValue;
+  return key ? i18n.t(key, { defaultValue, replace: details }) : defaultValue;
 }

@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { useFormat } from '../../utils';
 import { Icon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
 import { IconButton } from './IconButton';
@@ -35,13 +34,12 @@ export function PickerButton({
   onClear,
 }: PickerButtonProps) {
   const { t } = useTranslation();
-  const { formatList } = useFormat();
   const isClearable = onClear && Boolean(valueText) && !disabled;
 
   return (
     <View className={`${INPUT_FRAME_CLASS_NAME} ${isInvalid ? 'border-danger' : 'border-line'}`}>
       <Touchable
-        aria-label={formatList([label, valueText])}
+        aria-label={valueText ? `${label}: ${valueText}` : label}
         disabled={disabled}
         onPress={() => {
           Keyboard.dismiss();
@@ -59,7 +57,7 @@ export function PickerButton({
         <IconButton
           icon={X}
           variant="plain"
-          label={formatList([t('common.actions.clear'), label])}
+          label={`${t('common.actions.clear')}: ${label}`}
           onPress={onClear}
         />
       )}

@@ -103,6 +103,8 @@ export const common = {
     '8': '8th',
     '9': '9th',
     '10': '10th',
+    '11': '11th',
+    '12': '12th',
   },
   states: {
     loading: 'Loading',
@@ -136,6 +138,14 @@ export const common = {
   errors: {
     network: 'The server cannot be reached. Check your connection and try again.',
     timeout: 'The server took too long to answer. Try again.',
-    unknown: 'Something unexpected happened. Try again in a moment.',
+    unauthenticated: 'Your session has ended. Sign in again.',
+    forbidden: 'You are not permitted to do this.',
+    not_found: 'This record no longer exists, or your assignment does not cover it.',
+    conflict: 'This conflicts with a saved record. Refresh and try again.',
+    body_too_large: 'This is too large to send.',
+    invalid_request: 'Some values are not valid. Check them and try again.',
+    internal_error: 'The server had a problem. Try again in a moment.',
+    service_unavailable: 'The service is busy. Try again in a moment.',
+    unexpected: 'Something unexpected happened. Try again in a moment.',
   },
 };
