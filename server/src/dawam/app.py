@@ -38,8 +38,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         # The documentation pages load scripts from a third-party host.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     app.state.resources = Resources(settings, gateways, Database(settings, gateways.clock))
     app.state.live_hub = LiveHub(settings.database_url)

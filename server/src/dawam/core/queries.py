@@ -48,7 +48,9 @@ async def insert_record(session: AsyncSession, record: RecordT) -> tuple[RecordT
     Returns the stored record and whether this call created it.
     """
     model = type(record)
-    statement = insert(model).values(record.model_dump()).on_conflict_do_nothing(index_elements=["id"])
+    statement = (
+        insert(model).values(record.model_dump()).on_conflict_do_nothing(index_elements=["id"])
+    )
     result = await session.exec(statement.execution_options(preserve_rowcount=True))
     stored_record = await session.get(model, record.id)
     if stored_record is None:

@@ -49,17 +49,19 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.token_secret.get_secret_value(), "HS256")
+
+
 def encode_token(settings: Settings, claims: TokenClaims, audience: TokenAudience) -> str:
     expires_at = datetime.now(UTC) + ACCESS_TOKEN_LIFETIME
     payload = {**claims.model_dump(mode="json"), "aud": audience, "exp": expires_at}
-    return jwt.encode(payload, settings.token_secret.get_secret_value(), "HS256")
+    return jwt.encode(payload, load_signing_key(settings), "HS256")
 
 
 def decode_token(settings: Settings, token: str, audience: TokenAudience) -> TokenClaims:
     try:
-        payload = jwt.decode(
-            token, settings.token_secret.get_secret_value(), ["HS256"], audience=audience
-        )
+        payload = jwt.decode(token, load_signing_key(settings), ["HS256"], audience=audience)
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError from error
     return TokenClaims.model_validate(payload)

@@ -70,7 +70,9 @@ async def sign_in(resources: Resources, email: str, password: str) -> SignInResp
             tokens = await issue_tokens(resources.settings, session, claims)
             return SignInResponse(status=SignInStatus.AUTHENTICATED, **tokens.model_dump())
 
-    status = SignInStatus.MFA_REQUIRED if login.mfa_enrolled else SignInStatus.MFA_ENROLMENT_REQUIRED
+    status = (
+        SignInStatus.MFA_REQUIRED if login.mfa_enrolled else SignInStatus.MFA_ENROLMENT_REQUIRED
+    )
     mfa_token = encode_token(resources.settings, claims, "mfa")
     return SignInResponse(status=status, access_token=mfa_token, refresh_token=None)
 

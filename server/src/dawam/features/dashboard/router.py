@@ -21,6 +21,8 @@ async def get_day_attendance(context: ContextDep, date: SchoolDate | None = None
 
 
 @router.get("/sheets")
-async def list_due_lessons(context: ContextDep, date: SchoolDate | None = None) -> list[DatedLesson]:
+async def list_due_lessons(
+    context: ContextDep, date: SchoolDate | None = None
+) -> list[DatedLesson]:
     """The lessons whose sheets are due. Co-teachers' lessons share a `sheet_id`."""
     return await service.list_due_lessons(context, date or context.today)

@@ -37,12 +37,14 @@ SAVE_ENTRIES = """
         greatest(edit.participation_at, stored.participation_at),
         greatest(edit.behaviour_at, stored.behaviour_at)
     FROM edit LEFT JOIN stored USING (student_id), LATERAL (
+        SELECT edit.source = stored.source AS is_same_source
+    ) AS comparison, LATERAL (
         SELECT
-            CASE WHEN edit.source = stored.source AND edit.attendance_at < stored.attendance_at
+            CASE WHEN is_same_source AND edit.attendance_at < stored.attendance_at
                 THEN NULL ELSE edit.attendance END AS attendance,
-            CASE WHEN edit.source = stored.source AND edit.participation_at < stored.participation_at
+            CASE WHEN is_same_source AND edit.participation_at < stored.participation_at
                 THEN NULL ELSE edit.participation END AS participation,
-            CASE WHEN edit.source = stored.source AND edit.behaviour_at < stored.behaviour_at
+            CASE WHEN is_same_source AND edit.behaviour_at < stored.behaviour_at
                 THEN NULL ELSE edit.behaviour END AS behaviour
     ) AS winner
     ON CONFLICT (class_id, date, period_index, student_id) DO UPDATE SET (

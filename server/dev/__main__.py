@@ -1,0 +1,90 @@
+"""The server's dev entry point: `python -m dev --help`."""
+
+import json
+import shutil
+from datetime import UTC, datetime, timedelta
+from typing import Annotated
+
+import typer
+import uvicorn
+from fastapi.middleware.cors import CORSMiddleware
+
+from dawam.app import create_app
+from dawam.core.migration import upgrade_database
+from dev.database import (
+    build_database_url,
+    create_database,
+    drop_database,
+    has_database,
+    open_owner_session,
+)
+from dev.demo.seed import extend_demo_history, list_holiday_dates, seed_demo
+from dev.demo_time import find_demo_time
+from dev.environment import Environment, get_state_path, load_environment, save_environment
+
+cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+
+NameOption = Annotated[str, typer.Option(help="The database and its directory in server/.dev/.")]
+DEFAULT_NAME = "dawam_dev"
+
+
+def create_environment(name: str, start_time: datetime | None) -> Environment:
+    drop_environment(name)
+    environment = Environment(name=name, database_url=create_database(name))
+    now = start_time or find_demo_time(datetime.now(UTC))
+    with open_owner_session(name) as session:
+        seed_demo(session, environment, now)
+        session.commit()
+    environment.clock_offset = now - datetime.now(UTC)
+    return environment
+
+
+def resume_environment(name: str) -> Environment:
+    environment = load_environment(name)
+    upgrade_database(build_database_url(name))
+    real_time = datetime.now(UTC)
+    with open_owner_session(name) as session:
+        now = find_demo_time(real_time + environment.clock_offset, list_holiday_dates(session))
+        extend_demo_history(session, now)
+        session.commit()
+    environment.clock_offset = now - real_time
+    return environment
+
+
+@cli.command("prepare")
+def prepare_environment(
+    name: NameOption = DEFAULT_NAME,
+    now: Annotated[
+        datetime | None,
+        typer.Option(parser=datetime.fromisoformat, help="Start a new database at this time."),
+    ] = None,
+    reset: Annotated[bool, typer.Option(help="Drop the database and seed it again.")] = False,
+) -> None:
+    """Create, migrate and seed the database, and print the demo clock's offset."""
+    is_new = reset or not (has_database(name) and get_state_path(name).exists())
+    environment = create_environment(name, now) if is_new else resume_environment(name)
+    save_environment(environment)
+    print(json.dumps({"clock_offset_ms": environment.clock_offset // timedelta(milliseconds=1)}))
+
+
+@cli.command("api")
+def serve_api(name: NameOption = DEFAULT_NAME, host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Serve the API with fake gateways."""
+    environment = load_environment(name)
+    app = create_app(environment.settings, environment.gateways)
+    # The browser preview runs on another port.
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
+    )
+    uvicorn.run(app, host=host, port=port, log_level="warning")
+
+
+@cli.command("drop")
+def drop_environment(name: NameOption = DEFAULT_NAME) -> None:
+    """Drop the database and its state."""
+    drop_database(name)
+    shutil.rmtree(get_state_path(name).parent, ignore_errors=True)
+
+
+if __name__ == "__main__":
+    cli()

@@ -1,0 +1,12 @@
+"""The seeders that add each feature's records to a school, in the order in which they run."""
+
+from collections.abc import Callable
+
+from sqlmodel import Session
+
+from dev.demo.school import DemoSchool
+from dev.demo.sheets import seed_admin_entries
+
+FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
+    seed_admin_entries,
+]
