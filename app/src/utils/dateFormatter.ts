@@ -13,10 +13,19 @@ function getName(names: Record<number, string>, index: number): string {
   return names[index] ?? String(index);
 }
 
+/** Joins two "<day> <month>" texts, naming the month once if both share it. */
+function joinRange(start: string, end: string): string {
+  if (!start || !end) return '';
+  const removeDay = (text: string) => text.replace(/^\d+/, '');
+  return `${removeDay(start) === removeDay(end) ? parseInt(start, 10) : start} – ${end}`;
+}
+
 export function createDateFormatter(language: Language, { timeZone, getNow }: SchoolClock) {
   const t = i18n.getFixedT(language);
   const { calendarNames, common } = translations[language];
   const joinParts = (...parts: string[]) => parts.filter(Boolean).join(common.listSeparator);
+  const joinCalendars = (hijri: string, gregorian: string) =>
+    language === 'ar' ? joinParts(hijri, gregorian) : joinParts(gregorian, hijri);
 
   /** "الاثنين", for 0 (Sunday) to 6. */
   function formatWeekday(weekday: number, { short = false } = {}): string {
@@ -40,9 +49,7 @@ export function createDateFormatter(language: Language, { timeZone, getNow }: Sc
 
   /** "3 شعبان، 11 يناير". Arabic leads with the Hijri date and English with the Gregorian. */
   function formatDate(isoDate: string, options: DateOptions = {}): string {
-    const hijri = formatHijriDate(isoDate, options);
-    const gregorian = formatGregorianDate(isoDate, options);
-    return language === 'ar' ? joinParts(hijri, gregorian) : joinParts(gregorian, hijri);
+    return joinCalendars(formatHijriDate(isoDate, options), formatGregorianDate(isoDate, options));
   }
 
   /** "الاثنين 3 شعبان، 11 يناير" */
@@ -53,6 +60,19 @@ export function createDateFormatter(language: Language, { timeZone, getNow }: Sc
   /** "3 شعبان" or "11 Jan": the leading calendar only, where space is short. */
   function formatShortDate(isoDate: string): string {
     return (language === 'ar' && formatHijriDate(isoDate)) || formatGregorianDate(isoDate);
+  }
+
+  /** "2 – 6 شعبان، 10 – 14 يناير" */
+  function formatDateRange(startDate: string, endDate: string): string {
+    if (startDate === endDate) return formatDate(startDate);
+    const hijri = joinRange(formatHijriDate(startDate), formatHijriDate(endDate));
+    const gregorian = joinRange(formatGregorianDate(startDate), formatGregorianDate(endDate));
+    return joinCalendars(hijri, gregorian);
+  }
+
+  /** The day of the month in the leading calendar. */
+  function formatDayNumber(isoDate: string): string {
+    return String(parseInt(formatShortDate(isoDate), 10));
   }
 
   /** "اليوم", "أمس" or "غدًا"; any other day as `formatDate`. */
@@ -77,8 +97,8 @@ export function createDateFormatter(language: Language, { timeZone, getNow }: Sc
   }
 
   /** "منذ 9 دقائق" within the last hour; otherwise as `formatDateTime`. */
-  function formatTimeAgo(instant: Date | string): string {
-    const count = Math.floor((getNow().getTime() - new Date(instant).getTime()) / MS_PER_MINUTE);
+  function formatTimeAgo(instant: Date | string, now = getNow()): string {
+    const count = Math.floor((now.getTime() - new Date(instant).getTime()) / MS_PER_MINUTE);
     if (count < 1) return t('common.relativeTime.now');
     return count < 60 ? t('common.relativeTime.minutesAgo', { count }) : formatDateTime(instant);
   }
@@ -90,6 +110,8 @@ export function createDateFormatter(language: Language, { timeZone, getNow }: Sc
     formatDate,
     formatFullDate,
     formatShortDate,
+    formatDateRange,
+    formatDayNumber,
     formatRelativeDate,
     formatTime,
     formatDateTime,

@@ -43,3 +43,9 @@ test('a list isolates a part in the other script', () => {
     '\u2068رياضيات\u2069, 12 students',
   );
 });
+
+test('a date range names a shared month once', () => {
+  expect(english.formatDateRange('2027-01-31', '2027-02-04')).toBe(
+    '31 Jan – 4 Feb, 23 – 27 Shaban',
+  );
+});
