@@ -14,11 +14,26 @@ CREATE UNIQUE INDEX school_class_unique_name ON school_class (school_id, grade, 
 ALTER TABLE assignment
   ADD FOREIGN KEY (school_id, scope_class_id) REFERENCES school_class (school_id, id);
 
+-- The form in which names are searched. It equals normalize_name in core/names.py.
+CREATE FUNCTION app.normalize_name(p_name text) RETURNS text LANGUAGE sql IMMUTABLE
+RETURN replace(btrim(regexp_replace(
+  translate(
+    regexp_replace(
+      lower(normalize(p_name, NFKC) COLLATE "und-x-icu"),
+      '[\u064b-\u065f\u0670\u0640\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]', '', 'g'
+    ),
+    'أإآٱؤئىیةک٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹', 'ااااويييهك01234567890123456789'
+  ), '\s+', ' ', 'g'
+)), 'عبد ', 'عبد');
+
 CREATE TABLE student (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   school_id uuid NOT NULL REFERENCES school,
   full_name text COLLATE "ar-x-icu" NOT NULL,
   student_no text NOT NULL,
+  search_text text COLLATE "C" NOT NULL
+    GENERATED ALWAYS AS (app.normalize_name(full_name || ' ' || student_no)) STORED,
+  photo_key uuid,
   UNIQUE (school_id, id),
   CONSTRAINT student_unique_number UNIQUE (school_id, student_no)
 );

@@ -1,6 +1,9 @@
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy import FetchedValue
+from sqlmodel import Field
+
 from dawam.core.models import SchoolRecord
 
 
@@ -15,6 +18,10 @@ class SchoolClass(SchoolRecord, table=True):
 class Student(SchoolRecord, table=True):
     full_name: str
     student_no: str
+    search_text: str | None = Field(
+        default=None, exclude=True, sa_column_args=[FetchedValue()]
+    )
+    photo_key: UUID | None = None
 
 
 class Enrolment(SchoolRecord, table=True):
