@@ -21,8 +21,9 @@ CREATE TABLE term (
   ends_on date NOT NULL CHECK (ends_on >= starts_on),
   UNIQUE (school_id, id),
   FOREIGN KEY (school_id, academic_year_id) REFERENCES academic_year (school_id, id),
+  -- Deferrable, so that one statement can move the boundary between two terms.
   CONSTRAINT term_no_overlap
-    EXCLUDE USING gist (school_id WITH =, daterange(starts_on, ends_on, '[]') WITH &&)
+    EXCLUDE USING gist (school_id WITH =, daterange(starts_on, ends_on, '[]') WITH &&) DEFERRABLE
 );
 
 CREATE TABLE holiday (

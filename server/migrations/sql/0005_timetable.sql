@@ -13,13 +13,15 @@ CREATE TABLE lesson (
   room text,
   starts_on date NOT NULL,
   ends_on date CHECK (ends_on >= starts_on),
+  created_at timestamptz DEFAULT app.get_now(),
   UNIQUE (school_id, id),
   FOREIGN KEY (school_id, class_id) REFERENCES school_class (school_id, id),
   FOREIGN KEY (school_id, teacher_id) REFERENCES staff_member (school_id, id),
+  -- Deferrable, so that one statement can end a lesson and insert its successor.
   CONSTRAINT lesson_no_duplicate EXCLUDE USING gist (
     class_id WITH =, teacher_id WITH =, weekday WITH =, period_index WITH =,
     daterange(starts_on, ends_on, '[]') WITH &&
-  )
+  ) DEFERRABLE
 );
 CREATE INDEX ON lesson (class_id, period_index, weekday);
 CREATE INDEX ON lesson (teacher_id, period_index, weekday);

@@ -1,4 +1,5 @@
 export { calendarNames } from './calendarNames';
 export { common } from './common';
 export { students } from './students';
+export { timetableEditor } from './timetableEditor';
 export { validation } from './validation';

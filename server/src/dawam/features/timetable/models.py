@@ -23,6 +23,7 @@ class Lesson(SchoolRecord, table=True):
     room: str | None = None
     starts_on: dt.date
     ends_on: dt.date | None = None
+    created_at: dt.datetime | None = None
 
 
 class CoverAssignment(SchoolRecord, table=True):
