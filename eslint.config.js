@@ -7,6 +7,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'app/test/**'];
 // Each directory of app/src, with the others that it may import.
 const SHARED_LAYERS = ['theme', 'i18n', 'utils'];
 const LAYER_DEPENDENCIES = {
+  providers: ['screens', 'components', 'hooks', 'services', 'store', ...SHARED_LAYERS],
   navigation: ['screens', 'components', 'hooks', 'services', 'store', ...SHARED_LAYERS],
   screens: ['components', 'hooks', 'services', 'store', ...SHARED_LAYERS],
   hooks: ['services', 'store', ...SHARED_LAYERS],

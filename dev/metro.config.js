@@ -3,7 +3,6 @@ const { withNativeWind } = require('nativewind/metro');
 
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: '../app/global.css',
-  configPath: '../app/tailwind.config',
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
+import { FakeWebSocket } from './fakes/FakeWebSocket';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -19,3 +23,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 100 }),
   };
 });
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
+// The default of one second is too short for the first render on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });

@@ -1,5 +1,9 @@
+export { auth } from './auth';
 export { calendarNames } from './calendarNames';
 export { common } from './common';
+export { navigation } from './navigation';
+export { settings } from './settings';
+export { sheets } from './sheets';
 export { students } from './students';
 export { timetableEditor } from './timetableEditor';
 export { validation } from './validation';

@@ -1,0 +1,43 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import tokens from './src/theme/tokens.json';
+
+const APPLICATION_ID = 'app.dawam.staff';
+const { gradientStart, gradientEnd } = tokens.roles.deputy;
+
+const config: ExpoConfig = {
+  name: 'دوام',
+  slug: 'dawam',
+  scheme: 'dawam',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: gradientEnd,
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    // The query cache holds student data, which must not be copied to a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: gradientStart },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: gradientEnd },
+    ],
+  ],
+  extra: { apiUrl: process.env.DAWAM_API_URL },
+};
+
+export default config;

@@ -1,0 +1,3 @@
+export { authFeature } from './auth';
+export { settingsFeature } from './settings';
+export { sheetsFeature } from './sheets';

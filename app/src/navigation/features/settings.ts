@@ -1,0 +1,23 @@
+import Settings from 'lucide-react-native/icons/settings';
+
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import type { Feature } from '../feature';
+
+declare module '../routes' {
+  interface Routes {
+    Settings: undefined;
+  }
+}
+
+export const settingsFeature: Feature = {
+  screens: { Settings: SettingsScreen },
+  modules: [
+    {
+      route: 'Settings',
+      titleKey: 'settings.title',
+      icon: Settings,
+      isPermitted: () => true,
+      group: 'account',
+    },
+  ],
+};

@@ -1,0 +1,6 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+import type { Routes } from './routes';
+
+/** Navigates from outside a screen. */
+export const navigationRef = createNavigationContainerRef<Routes>();

@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Card, useHaptics } from '../../components';
+import { useSheetQueue } from '../../hooks/sheetQueue';
+import { useEntryMarks } from '../../hooks/sheets';
+import type { Schemas } from '../../services/api/types';
+import type { MarkChange } from '../../services/offline/sheetOperations';
+import { AttendanceButtons } from './AttendanceButtons';
+import { EntryStudent } from './EntryStudent';
+import { RatingButtons } from './RatingButtons';
+
+interface EntryRowProps {
+  sheetId: string;
+  entry: Schemas['Entry'];
+  rosterNumber: number;
+  isEditable: boolean;
+}
+
+/** Below this width, measured at font scale 1, four attendance labels need a line of their own. */
+const MIN_TWO_LINE_WIDTH = 350;
+
+/** Subscribes to its own student's queued edits, so a tap re-renders no other row. */
+export const EntryRow = memo(function EntryRow({
+  sheetId,
+  entry,
+  rosterNumber,
+  isEditable,
+}: EntryRowProps) {
+  const haptics = useHaptics();
+  const { width, fontScale } = useWindowDimensions();
+  const { enqueue } = useSheetQueue();
+  const marks = useEntryMarks(sheetId, entry);
+  const buttonProps = { studentName: entry.full_name, disabled: !isEditable };
+  const isNarrow = width / fontScale < MIN_TWO_LINE_WIDTH;
+
+  function recordChange(change: MarkChange) {
+    haptics.select();
+    enqueue({ kind: 'edit', sheetId, studentId: entry.student_id, change });
+  }
+
+  const [participationButtons, behaviourButtons] = (['participation', 'behaviour'] as const).map(
+    (field) => (
+      <RatingButtons
+        key={field}
+        {...buttonProps}
+        field={field}
+        value={marks[field]}
+        onChange={(value) => recordChange({ field, value })}
+      />
+    ),
+  );
+
+  return (
+    <Card padding="none" className="gap-1.5 px-2.5 py-2">
+      <View className="flex-row items-center gap-2">
+        <EntryStudent entry={entry} rosterNumber={rosterNumber} />
+        {!isNarrow && participationButtons}
+      </View>
+      <View className="flex-row gap-2">
+        <AttendanceButtons
+          {...buttonProps}
+          value={marks.attendance}
+          onChange={(value) => recordChange({ field: 'attendance', value })}
+        />
+        {!isNarrow && behaviourButtons}
+      </View>
+      {isNarrow && (
+        <View className="flex-row justify-between">
+          {participationButtons}
+          {behaviourButtons}
+        </View>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,42 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Chip, Text } from '../../components';
+import type { Schemas } from '../../services/api/types';
+import { attendanceTones } from '../../theme';
+import { useFormat } from '../../utils';
+
+interface EntryStudentProps {
+  entry: Schemas['Entry'];
+  rosterNumber: number;
+}
+
+/** The student's number and name, with the source of an entry that administration recorded. */
+export function EntryStudent({ entry, rosterNumber }: EntryStudentProps) {
+  const { t } = useTranslation();
+  const { formatList, formatTime } = useFormat();
+  const { admin } = entry;
+
+  return (
+    <View className="min-h-11 flex-1 flex-row items-center gap-2.5">
+      <Avatar text={String(rosterNumber)} size={34} />
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={2}>
+          {entry.full_name}
+        </Text>
+        {admin && (
+          <Chip
+            icon={Lock}
+            tone={attendanceTones[entry.attendance]}
+            label={formatList([
+              t(`sheets.recordedBy.${admin.role}`),
+              formatTime(admin.recorded_at),
+            ])}
+            className="self-start"
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { clipboard } from './clipboard';
+import { clock } from './clock';
+import { datePicker } from './datePicker';
+import { haptics } from './haptics';
+import { layoutDirection } from './layoutDirection';
+import { network } from './network';
+import { secureStorage } from './secureStorage';
+
+export function createDeviceAdapters() {
+  return {
+    clipboard,
+    clock,
+    datePicker,
+    haptics,
+    layoutDirection,
+    network,
+    secureStorage,
+  };
+}
+
+export type DeviceAdapters = ReturnType<typeof createDeviceAdapters>;

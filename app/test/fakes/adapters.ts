@@ -1,0 +1,19 @@
+import type { DeviceAdapters } from '../../src/services/device/adapters';
+import { createFakeClock } from './clock';
+import { fakeDatePicker } from './datePicker';
+import { createFakeNetwork } from './network';
+import { createFakeSecureStorage } from './secureStorage';
+
+export function createFakeAdapters() {
+  return {
+    clipboard: { copyText: jest.fn(async (_text: string) => {}) },
+    clock: createFakeClock(),
+    datePicker: fakeDatePicker,
+    haptics: { select: jest.fn(), success: jest.fn(), error: jest.fn() },
+    layoutDirection: { apply: jest.fn(async () => {}) },
+    network: createFakeNetwork(),
+    secureStorage: createFakeSecureStorage(),
+  } satisfies DeviceAdapters;
+}
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;

@@ -1,0 +1,20 @@
+import type { DeviceAdapters } from '../../app/src/services/device/adapters';
+import { clock } from '../../app/src/services/device/clock';
+import { clipboard } from './clipboard';
+import { datePicker } from './datePicker';
+import { haptics } from './haptics';
+import { layoutDirection } from './layoutDirection';
+import { network } from './network';
+import { secureStorage } from './secureStorage';
+
+export function createBrowserAdapters(): DeviceAdapters {
+  return {
+    clipboard,
+    clock,
+    datePicker,
+    haptics,
+    layoutDirection,
+    network,
+    secureStorage,
+  };
+}

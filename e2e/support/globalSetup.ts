@@ -1,0 +1,7 @@
+import { checkPrerequisites } from '../../dev/scripts/prerequisites';
+import { exportWebBuild } from './webBuild';
+
+export default async function setUpRun(): Promise<void> {
+  await checkPrerequisites();
+  exportWebBuild();
+}
