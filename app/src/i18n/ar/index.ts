@@ -1,9 +1,12 @@
 export { auth } from './auth';
 export { calendarNames } from './calendarNames';
 export { common } from './common';
+export { dashboard } from './dashboard';
+export { home } from './home';
 export { navigation } from './navigation';
 export { settings } from './settings';
 export { sheets } from './sheets';
 export { students } from './students';
+export { timetable } from './timetable';
 export { timetableEditor } from './timetableEditor';
 export { validation } from './validation';

@@ -1,3 +1,5 @@
 export { authFeature } from './auth';
+export { dashboardFeature } from './dashboard';
 export { settingsFeature } from './settings';
 export { sheetsFeature } from './sheets';
+export { timetableFeature } from './timetable';

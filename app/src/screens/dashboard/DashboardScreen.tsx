@@ -1,0 +1,68 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner, ListSkeleton, QueryView, ScrollBody, Skeleton } from '../../components';
+import { useDashboard } from '../../hooks/dashboard';
+import { useProfile } from '../../hooks/profile';
+import { radii } from '../../theme';
+import { useFormat, useToday } from '../../utils';
+import { HomeLayout } from '../home/HomeLayout';
+import { QuickActions } from '../home/QuickActions';
+import { AttendanceCard } from './AttendanceCard';
+import { OutOfClassSection } from './OutOfClassSection';
+import { OutOfClassTile } from './OutOfClassTile';
+import { SheetsChartCard } from './SheetsChartCard';
+import { SheetsTile } from './SheetsTile';
+
+const skeleton = (
+  <>
+    <Skeleton height={196} radius={radii.hero} />
+    <View className="flex-row justify-between">
+      <Skeleton height={92} width="48%" />
+      <Skeleton height={92} width="48%" />
+    </View>
+    <ListSkeleton rowCount={4} />
+  </>
+);
+
+export function DashboardScreen() {
+  const { t } = useTranslation();
+  const { formatPeriod, formatFullDate } = useFormat();
+  const { school } = useProfile();
+  const today = useToday();
+  const query = useDashboard();
+  const periodIndex = query.data?.current_period_index;
+
+  return (
+    <HomeLayout title={school.name} detail={periodIndex ? formatPeriod(periodIndex) : undefined}>
+      <QueryView query={query} skeleton={skeleton}>
+        {(dashboard) => (
+          <ScrollBody onRefresh={query.refetch}>
+            {dashboard.date !== today && (
+              <Banner
+                tone="warning"
+                message={t('dashboard.outdated', { date: formatFullDate(dashboard.date) })}
+              />
+            )}
+            {!dashboard.is_school_day && (
+              <Banner
+                icon={CalendarOff}
+                title={dashboard.holiday_name ?? t('dashboard.noSchoolTitle')}
+                message={t('dashboard.noSchoolMessage')}
+              />
+            )}
+            <AttendanceCard dashboard={dashboard} />
+            <View className="flex-row gap-3">
+              <SheetsTile dashboard={dashboard} />
+              <OutOfClassTile students={dashboard.out_of_class} />
+            </View>
+            <QuickActions home="dashboard" />
+            <OutOfClassSection students={dashboard.out_of_class} />
+            <SheetsChartCard dashboard={dashboard} />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </HomeLayout>
+  );
+}
