@@ -9,7 +9,7 @@ from pydantic import BaseModel, Field
 
 from dawam.core.settings import Settings
 from dawam.gateways import Gateways
-from dev.fakes import OffsetClock
+from dev.fakes import FakeMailGateway, OffsetClock
 
 STATE_ROOT = Path(__file__).parent.parent / ".dev"
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
@@ -23,7 +23,7 @@ def build_settings(database_url: str, secret: str | None = None) -> Settings:
 
 
 def create_gateways(clock_offset: timedelta = timedelta()) -> Gateways:
-    return Gateways(clock=OffsetClock(clock_offset))
+    return Gateways(clock=OffsetClock(clock_offset), mail=FakeMailGateway())
 
 
 class Environment(BaseModel):

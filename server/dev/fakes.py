@@ -1,5 +1,7 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
+
+from dawam.gateways.mail import MailMessage, SmtpSettings
 
 
 @dataclass
@@ -16,3 +18,11 @@ class FixedClock:
 
     def get_now(self) -> datetime:
         return self.now
+
+
+@dataclass
+class FakeMailGateway:
+    messages: list[MailMessage] = field(default_factory=list)
+
+    async def send(self, relay: SmtpSettings, message: MailMessage) -> None:
+        self.messages.append(message)

@@ -7,4 +7,5 @@ down_revision = "0008_audit"
 
 
 def upgrade() -> None:
+    run_script("0009_outbox.sql")
     run_script("0009_notifications.sql")

@@ -3,7 +3,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from importlib.metadata import version
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 
 from dawam.core.body_limit import BodyLimitMiddleware
 from dawam.core.context import Resources
@@ -12,6 +12,7 @@ from dawam.core.error_handlers import add_error_handlers
 from dawam.core.errors import ErrorResponse
 from dawam.core.settings import Settings
 from dawam.features.live.hub import LiveHub
+from dawam.features.outbox.signal import bind_worker_signal, create_queue
 from dawam.gateways import Gateways
 from dawam.routers import ROUTERS
 
@@ -27,6 +28,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         with suppress(asyncio.CancelledError):
             await listener
     finally:
+        await app.state.job_queue.aclose()
         await resources.database.engine.dispose()
 
 
@@ -35,6 +37,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         title="Dawam",
         version=version("dawam"),
         lifespan=run_lifespan,
+        dependencies=[Depends(bind_worker_signal)],
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         # The documentation pages load scripts from a third-party host.
@@ -42,6 +45,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     )
     app.state.resources = Resources(settings, gateways, Database(settings, gateways.clock))
     app.state.live_hub = LiveHub(settings.database_url)
+    app.state.job_queue = create_queue(settings)
     app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:

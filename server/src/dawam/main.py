@@ -6,7 +6,8 @@ from dawam.app import create_app
 from dawam.core.settings import Settings
 from dawam.gateways import Gateways
 from dawam.gateways.clock import SystemClock
+from dawam.gateways.mail import SmtpMailGateway
 
 
 def create_production_app() -> FastAPI:
-    return create_app(Settings(), Gateways(clock=SystemClock()))
+    return create_app(Settings(), Gateways(clock=SystemClock(), mail=SmtpMailGateway()))

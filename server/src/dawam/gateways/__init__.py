@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from dawam.gateways.clock import Clock
+from dawam.gateways.mail import MailGateway
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -8,3 +9,4 @@ class Gateways:
     """What the server needs from outside. An entry point chooses the implementations."""
 
     clock: Clock
+    mail: MailGateway

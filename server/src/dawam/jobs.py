@@ -1,0 +1,13 @@
+"""Everything that the worker runs, in alphabetical order."""
+
+from dawam.features.mail.delivery import MAIL_JOB
+from dawam.features.outbox.jobs import CleanupTask, JobKind
+from dawam.features.outbox.service import delete_finished_jobs
+
+JOB_KINDS: list[JobKind] = [
+    MAIL_JOB,
+]
+
+CLEANUP_TASKS: list[CleanupTask] = [
+    delete_finished_jobs,
+]
