@@ -9,6 +9,7 @@ from pydantic import BaseModel, Field
 
 from dawam.core.settings import Settings
 from dawam.gateways import Gateways
+from dawam.gateways.media import DiskMediaGateway
 from dev.fakes import FakeMailGateway, OffsetClock
 
 STATE_ROOT = Path(__file__).parent.parent / ".dev"
@@ -22,8 +23,12 @@ def build_settings(database_url: str, secret: str | None = None) -> Settings:
     )
 
 
-def create_gateways(clock_offset: timedelta = timedelta()) -> Gateways:
-    return Gateways(clock=OffsetClock(clock_offset), mail=FakeMailGateway())
+def create_gateways(name: str, clock_offset: timedelta = timedelta()) -> Gateways:
+    return Gateways(
+        clock=OffsetClock(clock_offset),
+        mail=FakeMailGateway(),
+        media=DiskMediaGateway(STATE_ROOT / name / "media"),
+    )
 
 
 class Environment(BaseModel):
@@ -38,7 +43,7 @@ class Environment(BaseModel):
 
     @property
     def gateways(self) -> Gateways:
-        return create_gateways(self.clock_offset)
+        return create_gateways(self.name, self.clock_offset)
 
 
 def get_state_path(name: str) -> Path:

@@ -11,7 +11,7 @@ OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 
 def main() -> None:
-    app = create_app(build_settings("postgresql://unused"), create_gateways())
+    app = create_app(build_settings("postgresql://unused"), create_gateways("unused"))
     document = json.dumps(app.openapi(), indent=2, ensure_ascii=False) + "\n"
     if "--check" not in sys.argv:
         OPENAPI_PATH.write_text(document, encoding="utf-8")

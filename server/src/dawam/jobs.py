@@ -1,6 +1,7 @@
 """Everything that the worker runs, in alphabetical order."""
 
 from dawam.features.mail.delivery import MAIL_JOB
+from dawam.features.media.service import delete_orphan_media
 from dawam.features.outbox.jobs import CleanupTask, JobKind
 from dawam.features.outbox.service import delete_finished_jobs
 
@@ -10,4 +11,5 @@ JOB_KINDS: list[JobKind] = [
 
 CLEANUP_TASKS: list[CleanupTask] = [
     delete_finished_jobs,
+    delete_orphan_media,
 ]

@@ -4,6 +4,7 @@ from dawam.features.auth.router import router as auth_router
 from dawam.features.classes.router import router as classes_router
 from dawam.features.dashboard.router import router as dashboard_router
 from dawam.features.live.router import router as live_router
+from dawam.features.media.router import router as media_router
 from dawam.features.schools.router import router as schools_router
 from dawam.features.sheets.router import router as sheets_router
 from dawam.features.timetable.router import router as timetable_router
@@ -13,6 +14,7 @@ ROUTERS = [
     classes_router,
     dashboard_router,
     live_router,
+    media_router,
     schools_router,
     sheets_router,
     timetable_router,

@@ -1,6 +1,7 @@
 from dawam.gateways import Gateways
 from dev.fakes import FakeMailGateway
+from tests.support.media import MemoryMediaGateway
 
 
 def create_test_gateways(clock):
-    return Gateways(clock=clock, mail=FakeMailGateway())
+    return Gateways(clock=clock, mail=FakeMailGateway(), media=MemoryMediaGateway())

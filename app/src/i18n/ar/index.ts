@@ -3,6 +3,7 @@ export { calendarNames } from './calendarNames';
 export { common } from './common';
 export { dashboard } from './dashboard';
 export { home } from './home';
+export { media } from './media';
 export { navigation } from './navigation';
 export { settings } from './settings';
 export { sheets } from './sheets';

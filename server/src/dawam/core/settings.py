@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import Field, SecretStr
+from pydantic import DirectoryPath, Field, SecretStr
 from pydantic_settings import BaseSettings
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
@@ -14,6 +14,12 @@ class Settings(BaseSettings):
     redis_url: str
     token_secret: Secret
     encryption_key: Secret
+
+
+class MediaSettings(BaseSettings):
+    """Settings of the production media gateway."""
+
+    media_directory: DirectoryPath
 
 
 class OwnerSettings(BaseSettings):

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from dawam.gateways.clock import Clock
 from dawam.gateways.mail import MailGateway
+from dawam.gateways.media import MediaGateway
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -10,3 +11,4 @@ class Gateways:
 
     clock: Clock
     mail: MailGateway
+    media: MediaGateway
