@@ -1,7 +1,6 @@
 """The server's dev entry point: `python -m dev --help`."""
 
 import json
-import shutil
 from datetime import UTC, datetime, timedelta
 from typing import Annotated
 
@@ -14,13 +13,18 @@ from dawam.core.migration import upgrade_database
 from dev.database import (
     build_database_url,
     create_database,
-    drop_database,
     has_database,
     open_owner_session,
 )
 from dev.demo.seed import extend_demo_history, list_holiday_dates, seed_demo
 from dev.demo_time import find_demo_time
-from dev.environment import Environment, get_state_path, load_environment, save_environment
+from dev.environment import (
+    Environment,
+    delete_environment,
+    get_state_path,
+    load_environment,
+    save_environment,
+)
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 
@@ -29,7 +33,7 @@ DEFAULT_NAME = "dawam_dev"
 
 
 def create_environment(name: str, start_time: datetime | None) -> Environment:
-    drop_environment(name)
+    delete_environment(name)
     environment = Environment(name=name, database_url=create_database(name))
     now = start_time or find_demo_time(datetime.now(UTC))
     with open_owner_session(name) as session:
@@ -82,8 +86,7 @@ def serve_api(name: NameOption = DEFAULT_NAME, host: str = "127.0.0.1", port: in
 @cli.command("drop")
 def drop_environment(name: NameOption = DEFAULT_NAME) -> None:
     """Drop the database and its state."""
-    drop_database(name)
-    shutil.rmtree(get_state_path(name).parent, ignore_errors=True)
+    delete_environment(name)
 
 
 if __name__ == "__main__":

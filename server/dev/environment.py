@@ -2,6 +2,7 @@
 
 import os
 import secrets
+import shutil
 from datetime import timedelta
 from pathlib import Path
 
@@ -10,7 +11,7 @@ from pydantic import BaseModel, Field
 from dawam.core.settings import Settings
 from dawam.gateways import Gateways
 from dawam.gateways.media import DiskMediaGateway
-from dev.fakes import FakeMailGateway, OffsetClock
+from dev.database import drop_database
 
 STATE_ROOT = Path(__file__).parent.parent / ".dev"
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
@@ -58,3 +59,8 @@ def save_environment(environment: Environment) -> None:
     state_path = get_state_path(environment.name)
     state_path.parent.mkdir(parents=True, exist_ok=True)
     state_path.write_text(environment.model_dump_json())
+
+
+def delete_environment(name: str) -> None:
+    drop_database(name)
+    shutil.rmtree(STATE_ROOT / name, ignore_errors=True)

@@ -80,7 +80,8 @@ def add_staff_member(
     member = StaffMember(school_id=school.id, full_name=full_name, role=role)
     session.add(member)
     session.flush()
-    session.add(StaffDetail(school_id=school.id, staff_id=member.id))
+    email = f"staff.{member.id.hex[:8]}@dawam.example"
+    session.add(StaffDetail(school_id=school.id, staff_id=member.id, email=email))
     session.add_all(
         Assignment(school_id=school.id, staff_id=member.id, kind=kind) for kind in kinds
     )

@@ -16,7 +16,7 @@ from dawam.features.sheets.models import LessonSheet
 from dev.demo.calendar import add_years
 from dev.demo.features import FEATURE_SEEDERS
 from dev.demo.history import record_history
-from dev.demo.school import SchoolSize, add_school, add_staff_member, insert_rows
+from dev.demo.school import DemoSchool, SchoolSize, add_school, add_staff_member, insert_rows
 from dev.environment import Environment
 
 ACCOUNTS_PATH = Path(__file__).parents[3] / "dev" / "accounts.json"
@@ -49,10 +49,16 @@ def add_logins(session: Session, environment: Environment, staff: dict[str, Staf
         session.add(credential)
 
 
+def seed_features(session: Session, demo: DemoSchool) -> None:
+    set_clock = text("SELECT set_config('app.now', :now, true)")
+    session.connection().execute(set_clock, {"now": demo.now.isoformat()})
+    for seed_feature in FEATURE_SEEDERS:
+        seed_feature(session, demo)
+        session.flush()
+    session.connection().execute(text("ANALYZE"))
+
+
 def seed_demo(session: Session, environment: Environment, now: datetime) -> None:
-    session.connection().execute(
-        text("SELECT set_config('app.now', :now, true)"), {"now": now.isoformat()}
-    )
     demo = add_school(session, DEMO_SCHOOL_NAME, DEMO_SIZE, now)
     other = add_school(session, "متوسطة الرواد", SMALL_SIZE, now)
     unsubscribed = add_school(session, "متوسطة النخيل", SMALL_SIZE, now)
@@ -68,10 +74,7 @@ def seed_demo(session: Session, environment: Environment, now: datetime) -> None
         "disabled": disabled,
     }
     add_logins(session, environment, staff)
-    for seed_feature in FEATURE_SEEDERS:
-        session.flush()
-        seed_feature(session, demo)
-    session.connection().execute(text("ANALYZE"))
+    seed_features(session, demo)
 
 
 def list_holiday_dates(session: Session) -> set[date]:

@@ -18,9 +18,7 @@ class SchoolClass(SchoolRecord, table=True):
 class Student(SchoolRecord, table=True):
     full_name: str
     student_no: str
-    search_text: str | None = Field(
-        default=None, exclude=True, sa_column_args=[FetchedValue()]
-    )
+    search_text: str | None = Field(default=None, exclude=True, sa_column_args=[FetchedValue()])
     photo_key: UUID | None = None
 
 
