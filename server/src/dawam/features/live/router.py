@@ -3,6 +3,7 @@
 import asyncio
 from contextlib import suppress
 
+import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import BaseModel, ValidationError
 from sqlalchemy.exc import SQLAlchemyError
@@ -62,9 +63,9 @@ async def serve_subscriber(websocket: WebSocket, resources: Resources, hub: Live
         user = await authenticate_user(resources, token)
         await hub.is_listening.wait()
     with hub.subscribe(user) as subscriber:
-        async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(send_topics(websocket, resources, subscriber, token))
-            tasks.create_task(wait_for_disconnect(websocket))
+        async with anyio.create_task_group() as tasks:
+            tasks.start_soon(send_topics, websocket, resources, subscriber, token)
+            tasks.start_soon(wait_for_disconnect, websocket)
 
 
 @router.websocket("/live")
