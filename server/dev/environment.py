@@ -12,6 +12,7 @@ from dawam.core.settings import Settings
 from dawam.gateways import Gateways
 from dawam.gateways.media import DiskMediaGateway
 from dev.database import drop_database
+from dev.fakes import FakeMailGateway, OffsetClock
 
 STATE_ROOT = Path(__file__).parent.parent / ".dev"
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")

@@ -73,7 +73,7 @@ def test_models_match_the_migrated_columns(factory):
 
     stored_columns = factory.run_sql(f"""
         SELECT relname, attname FROM ({TABLES}) AS tables JOIN pg_attribute ON attrelid = oid
-        WHERE attnum > 0 AND NOT attisdropped AND attgenerated = ''
+        WHERE attnum > 0 AND NOT attisdropped
     """)
 
     tables = SQLModel.metadata.tables.values()
