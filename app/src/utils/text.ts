@@ -20,7 +20,9 @@ export function getFirstName(fullName: string): string {
 
 /** Returns one letter: two Arabic initials would join and read as a word. */
 export function getInitial(fullName: string): string {
-  return (Array.from(getFirstName(fullName))[0] ?? '').toUpperCase();
+  const letter = Array.from(getFirstName(fullName))[0] ?? '';
+  // On its own, ه reads as the Arabic-Indic digit five.
+  return letter === 'ه' ? 'هـ' : letter.toUpperCase();
 }
 
 export function normalizeDigits(text: string): string {

@@ -29,14 +29,14 @@ export function MetricTile({
   onPress,
 }: MetricTileProps) {
   return (
-    <Card padding="none" onPress={onPress} className="flex-1 justify-between px-4 py-3">
+    <Card padding="none" onPress={onPress} className="flex-1 px-4 py-3">
       <View className="flex-row items-start gap-2">
         <Text variant="caption" tone="muted" className="flex-1">
           {label}
         </Text>
         {icon && <Icon icon={icon} tone={tone} />}
       </View>
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
+      <View className="grow flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="display">{value}</Text>
         {detail ? (
           <Text variant="caption" tone="muted">

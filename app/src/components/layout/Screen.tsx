@@ -3,7 +3,7 @@ import { createContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../../theme';
+import { applyAlpha, useTheme } from '../../theme';
 import { ScreenHeader, useIsTabScreen, type ScreenHeaderProps } from './ScreenHeader';
 import { getTabBarClearance } from './TabBar';
 
@@ -18,6 +18,17 @@ export interface ScreenProps extends ScreenHeaderProps {
   /** The primary action, pinned above the keyboard, home indicator and tab bar. */
   footer?: ReactNode;
   testID?: string;
+}
+
+/** Fades out the content that scrolls behind the floating tab bar. */
+function TabBarScrim({ height, color }: { height: number; color: string }) {
+  return (
+    <LinearGradient
+      colors={[applyAlpha(color, 0), color]}
+      locations={[0, 0.45]}
+      style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height, pointerEvents: 'none' }}
+    />
+  );
 }
 
 export function Screen({ children, footer, testID, ...headerProps }: ScreenProps) {
@@ -48,6 +59,7 @@ export function Screen({ children, footer, testID, ...headerProps }: ScreenProps
           </View>
         ) : null}
       </KeyboardAvoidingView>
+      {isTabScreen && <TabBarScrim height={clearance} color={gradient[1]} />}
     </View>
   );
 }

@@ -41,7 +41,7 @@ export const dashboard = {
     emptyMessage: 'يظهر الحضور هنا حين يرصد المعلمون كشوف الحصص.',
     noStudentsTitle: 'لا طلاب بهذه الحالة',
     noStudentsMessage: 'اختر حالة أخرى أو يومًا آخر.',
-    classTotals: 'حصص الغياب {{absent}}، التأخر {{late}}، بعذر {{excused}}',
+    classTotals: 'مرات الغياب {{absent}}، التأخر {{late}}، بعذر {{excused}}',
   },
   dueSheets: {
     summary: 'أُرسل {{submitted}} من {{total}}',

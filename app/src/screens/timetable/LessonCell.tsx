@@ -19,7 +19,7 @@ interface LessonCellProps {
   onPress: () => void;
 }
 
-const CELL_CLASS_NAME = 'min-h-[72px] flex-1 justify-center rounded-control border-2 px-px';
+const CELL_CLASS_NAME = 'min-h-[68px] flex-1 justify-center rounded-control border-2 px-px';
 const LINE_PROPS = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
 
 export function EmptyCell() {

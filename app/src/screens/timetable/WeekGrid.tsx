@@ -23,13 +23,14 @@ interface WeekGridProps {
 export function WeekGrid({ week: { days, lessons }, staffId }: WeekGridProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTime } = useFormat();
+  const { formatTime, formatShortClass } = useFormat();
   const { formatTitle } = useLessonLabels(staffId);
   const now = useNow();
   const today = useToday();
   const [jointLessons, setJointLessons] = useState<Lesson[]>([]);
 
-  const getCategory = (lesson: Lesson) => (staffId ? lesson.school_class.id : lesson.subject);
+  const getCategory = (lesson: Lesson) =>
+    staffId ? formatShortClass(lesson.school_class) : lesson.subject;
   const categories = [...new Set(lessons.map(getCategory))].sort();
   const openSheet = (sheetId: string) => navigation.navigate('LessonSheet', { sheetId });
 

@@ -15,7 +15,7 @@ export function WeekSkeleton() {
   return Array.from({ length: 7 }, (_, row) => (
     <View key={row} className="-mb-2 flex-row justify-between">
       {Array.from({ length: 5 }, (_, column) => (
-        <Skeleton key={column} width="19%" height={72} radius={radii.control} />
+        <Skeleton key={column} width="19%" height={68} radius={radii.control} />
       ))}
     </View>
   ));
