@@ -5,10 +5,7 @@ import {
   type QueryMeta,
 } from '@tanstack/react-query';
 
-interface Page<Item> {
-  items: Item[];
-  next_offset: number | null;
-}
+import type { Page } from '../services/api/fetchAllPages';
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;

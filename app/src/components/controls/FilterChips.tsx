@@ -2,7 +2,7 @@ import { ScrollView } from 'react-native';
 
 import { Text } from '../content/Text';
 import type { OptionValue, SingleChoiceProps } from './option';
-import { Touchable } from './Touchable';
+import { RadioButton } from './RadioButton';
 
 /** A horizontally scrolling single choice that extends to the screen's edges. */
 export function FilterChips<Value extends OptionValue>({
@@ -22,18 +22,17 @@ export function FilterChips<Value extends OptionValue>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioButton
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
+            option={option}
+            isSelected={isSelected}
+            onSelect={onChange}
             className={`min-h-11 justify-center rounded-full border px-4 ${isSelected ? 'border-accent bg-accent' : 'border-line bg-card'}`}
           >
             <Text variant="caption" weight="semibold" tone={isSelected ? 'inverse' : 'foreground'}>
               {option.label}
             </Text>
-          </Touchable>
+          </RadioButton>
         );
       })}
     </ScrollView>

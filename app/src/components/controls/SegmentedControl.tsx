@@ -2,9 +2,8 @@ import { View } from 'react-native';
 
 import { colors, useTheme } from '../../theme';
 import { Text } from '../content/Text';
-import { useHaptics } from '../platformContext';
 import type { OptionValue, SingleChoiceProps } from './option';
-import { Touchable } from './Touchable';
+import { RadioButton } from './RadioButton';
 
 interface SegmentedControlProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   /** Names the group for screen readers. */
@@ -21,22 +20,18 @@ export function SegmentedControl<Value extends OptionValue>({
   disabled,
 }: SegmentedControlProps<Value>) {
   const { getToneColor } = useTheme();
-  const haptics = useHaptics();
 
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-card">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioButton
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={disabled || option.disabled}
-            onPress={() => {
-              haptics.select();
-              onChange(option.value);
-            }}
+            option={option}
+            isSelected={isSelected}
+            onSelect={onChange}
+            disabled={disabled}
             className="min-h-11 flex-1 justify-center rounded-control px-1"
             style={{
               backgroundColor: isSelected
@@ -53,7 +48,7 @@ export function SegmentedControl<Value extends OptionValue>({
             >
               {option.label}
             </Text>
-          </Touchable>
+          </RadioButton>
         );
       })}
     </View>

@@ -138,7 +138,6 @@ export const common = {
   errors: {
     network: 'The server cannot be reached. Check your connection and try again.',
     timeout: 'The server took too long to answer. Try again.',
-    unauthenticated: 'Your session has ended. Sign in again.',
     forbidden: 'You are not permitted to do this.',
     not_found: 'This record no longer exists, or your assignment does not cover it.',
     conflict: 'This conflicts with a saved record. Refresh and try again.',

@@ -3,6 +3,7 @@ import { useProfile } from '../../hooks/profile';
 import { useTimetable } from '../../hooks/timetable';
 import { radii } from '../../theme';
 import { getWeekStart, useNow, useToday } from '../../utils';
+import { FailedEditsBanner } from '../sheets/FailedEditsBanner';
 import { hasEnded, isMissedBy } from '../timetable/lessons';
 import { HomeLayout } from './HomeLayout';
 import { NextLessonCard } from './NextLessonCard';
@@ -30,6 +31,7 @@ export function TeacherHomeScreen() {
       <QueryView query={query} skeleton={skeleton}>
         {(timetable) => (
           <ScrollBody onRefresh={query.refetch}>
+            <FailedEditsBanner />
             {nextLesson && <NextLessonCard lesson={nextLesson} now={now} />}
             <QuickActions home="today" />
             <TodayLessons timetable={timetable} now={now} />
