@@ -1,8 +1,14 @@
 import type { navigationRef } from '../app/src/navigation/navigationRef';
+import type { PrintJob } from '../app/src/services/print';
 
 declare global {
   interface Window {
     /** Set by the end-to-end harness before the app loads; the dev entry adds `navigationRef`. */
-    automation?: { apiUrl: string; navigationRef?: typeof navigationRef };
+    automation?: {
+      apiUrl: string;
+      navigationRef?: typeof navigationRef;
+      /** The last job that the fake printer received. */
+      printJob?: PrintJob;
+    };
   }
 }

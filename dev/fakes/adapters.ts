@@ -5,6 +5,7 @@ import { datePicker } from './datePicker';
 import { haptics } from './haptics';
 import { layoutDirection } from './layoutDirection';
 import { network } from './network';
+import { printer } from './printer';
 import { secureStorage } from './secureStorage';
 
 export function createBrowserAdapters(): DeviceAdapters {
@@ -15,6 +16,7 @@ export function createBrowserAdapters(): DeviceAdapters {
     haptics,
     layoutDirection,
     network,
+    printer,
     secureStorage,
   };
 }

@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '../../src/services/device/adapters';
 import { createFakeClock } from './clock';
 import { fakeDatePicker } from './datePicker';
 import { createFakeNetwork } from './network';
+import { createFakePrinter } from './printer';
 import { createFakeSecureStorage } from './secureStorage';
 
 export function createFakeAdapters() {
@@ -12,6 +13,7 @@ export function createFakeAdapters() {
     haptics: { select: jest.fn(), success: jest.fn(), error: jest.fn() },
     layoutDirection: { apply: jest.fn(async () => {}) },
     network: createFakeNetwork(),
+    printer: createFakePrinter(),
     secureStorage: createFakeSecureStorage(),
   } satisfies DeviceAdapters;
 }

@@ -5,6 +5,7 @@ export { dashboard } from './dashboard';
 export { home } from './home';
 export { media } from './media';
 export { navigation } from './navigation';
+export { print } from './print';
 export { settings } from './settings';
 export { sheets } from './sheets';
 export { students } from './students';

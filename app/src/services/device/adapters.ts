@@ -4,6 +4,7 @@ import { datePicker } from './datePicker';
 import { haptics } from './haptics';
 import { layoutDirection } from './layoutDirection';
 import { network } from './network';
+import { printer } from './printer';
 import { secureStorage } from './secureStorage';
 
 export function createDeviceAdapters() {
@@ -14,6 +15,7 @@ export function createDeviceAdapters() {
     haptics,
     layoutDirection,
     network,
+    printer,
     secureStorage,
   };
 }
