@@ -42,6 +42,8 @@ CREATE TABLE staff_member (
   school_id uuid NOT NULL REFERENCES school,
   full_name text COLLATE "ar-x-icu" NOT NULL,
   role staff_role NOT NULL,
+  -- Set by a trigger and never cleared: the account may own confidential case notes.
+  has_been_counsellor boolean NOT NULL DEFAULT false,
   active boolean NOT NULL DEFAULT true,
   UNIQUE (school_id, id)
 );

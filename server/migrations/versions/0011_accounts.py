@@ -1,4 +1,4 @@
-"""Account administration, activation codes and mail relays."""
+"""Account administration, activation codes and their audit trail."""
 
 from migrations import run_script
 
@@ -8,3 +8,5 @@ down_revision = "0010_media"
 
 def upgrade() -> None:
     run_script("0011_accounts.sql")
+    run_script("0011_accounts_codes.sql")
+    run_script("0011_accounts_audit.sql")

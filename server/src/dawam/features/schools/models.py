@@ -32,6 +32,7 @@ class StaffMember(SchoolRecord, table=True):
 
     full_name: str
     role: Role = Field(sa_type=build_enum_type(Role, "staff_role"))
+    has_been_counsellor: bool = False
     active: bool = True
 
 
