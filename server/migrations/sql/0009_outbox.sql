@@ -37,7 +37,7 @@ DECLARE
 BEGIN
   INSERT INTO outbox_job (school_id, kind, payload, requester_id, requester_session_id)
   SELECT school_id, p_kind, p_payload, id, p_session_id FROM internal.caller
-  WHERE p_kind NOT IN ('mail', 'push')
+  WHERE p_kind NOT IN ('account_mail', 'mail', 'push')
   RETURNING id INTO job_id;
   IF NOT FOUND THEN PERFORM app.raise_error('forbidden'); END IF;
   RETURN job_id;

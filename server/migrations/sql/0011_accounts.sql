@@ -119,6 +119,7 @@ BEGIN
   IF NEW.has_been_counsellor AND NOT OLD.has_been_counsellor THEN
     PERFORM internal.revoke_passwords(ARRAY[NEW.id]);
   END IF;
+  IF NOT NEW.active THEN DELETE FROM device_token WHERE staff_id = NEW.id; END IF;
   -- A disabled account's sessions stay until now, so that its phones are told account_disabled.
   IF NEW.active AND NOT OLD.active THEN DELETE FROM auth_session WHERE staff_id = NEW.id; END IF;
   RETURN NULL;
@@ -137,14 +138,23 @@ END $$;
 CREATE TRIGGER apply_affairs_grant AFTER INSERT ON assignment
   FOR EACH ROW WHEN (NEW.kind = 'student_affairs') EXECUTE FUNCTION internal.apply_affairs_grant();
 
--- The old address is told, and the new one starts with an invitation.
+-- The old address is told, and the new one starts with a code.
 CREATE FUNCTION internal.apply_email_change() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   PERFORM internal.revoke_passwords(ARRAY[OLD.staff_id]);
-  PERFORM internal.mail_account(OLD, 'email_changed', '{}');
+  PERFORM internal.mail_account(OLD, 'email_changed');
   RETURN NULL;
 END $$;
 CREATE TRIGGER apply_email_change AFTER UPDATE ON staff_detail
   FOR EACH ROW WHEN (OLD.email IS DISTINCT FROM NEW.email AND OLD.email IS NOT NULL)
   EXECUTE FUNCTION internal.apply_email_change();
+
+CREATE FUNCTION internal.apply_subscription_end() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM device_token WHERE school_id = NEW.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER apply_subscription_end AFTER UPDATE OF subscription_active ON school
+  FOR EACH ROW WHEN (NOT NEW.subscription_active)
+  EXECUTE FUNCTION internal.apply_subscription_end();

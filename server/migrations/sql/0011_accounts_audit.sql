@@ -42,8 +42,11 @@ BEGIN
   END IF;
   RETURN NULL;
 END $$;
-CREATE TRIGGER audit_change AFTER INSERT OR UPDATE OF email, cover_exempt ON staff_detail
+CREATE TRIGGER audit_insert AFTER INSERT ON staff_detail
   FOR EACH ROW WHEN (app.get_user_id() IS NOT NULL) EXECUTE FUNCTION internal.audit_staff_detail();
+CREATE TRIGGER audit_update AFTER UPDATE OF email, cover_exempt ON staff_detail
+  FOR EACH ROW WHEN (app.get_user_id() IS NOT NULL OR OLD.email <> NEW.email)
+  EXECUTE FUNCTION internal.audit_staff_detail();
 
 CREATE FUNCTION internal.audit_assignment() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$

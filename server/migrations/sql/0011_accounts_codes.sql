@@ -16,11 +16,22 @@ CREATE TABLE account_code (
 );
 ALTER TABLE account_code ENABLE ROW LEVEL SECURITY;
 
-CREATE FUNCTION internal.mail_account(p_detail staff_detail, p_template text, p_context jsonb)
-RETURNS void LANGUAGE plpgsql AS $$
-BEGIN
-  NULL;
-END $$;
+-- Queues a mail, which the worker renders. A school without a relay gets none.
+CREATE FUNCTION internal.mail_account(
+  p_detail staff_detail, p_template text, p_encrypted_code text DEFAULT NULL
+) RETURNS void LANGUAGE sql AS $$
+  INSERT INTO outbox_job (school_id, kind, payload)
+  SELECT school.id, 'account_mail', jsonb_build_object(
+    'template', p_template, 'email', p_detail.email, 'language', p_detail.language,
+    'full_name', full_name, 'school_name', school.name, 'encrypted_code', p_encrypted_code
+  )
+  FROM staff_member JOIN smtp_relay USING (school_id) JOIN school ON school.id = school_id
+  WHERE staff_member.id = p_detail.staff_id AND p_detail.email IS NOT NULL
+$$;
+
+CREATE FUNCTION app.has_mail_relay() RETURNS boolean
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp
+RETURN EXISTS (SELECT FROM smtp_relay WHERE school_id = app.get_school_id());
 
 CREATE FUNCTION internal.revoke_passwords(p_staff_ids uuid[]) RETURNS void LANGUAGE sql AS $$
   DELETE FROM account_code WHERE staff_id = ANY (p_staff_ids);
@@ -41,27 +52,36 @@ DECLARE
 BEGIN
   INSERT INTO account_code VALUES (p_staff_id, detail.school_id, p_purpose, p_code_hash, expiry)
   ON CONFLICT (staff_id, purpose) DO UPDATE SET code_hash = p_code_hash, expires_at = expiry;
-  PERFORM internal.mail_account(
-    detail, p_purpose::text, jsonb_build_object('encrypted_code', p_encrypted_code));
+  PERFORM internal.mail_account(detail, p_purpose::text, p_encrypted_code);
   RETURN expiry;
 END $$;
 
 -- Resets -------------------------------------------------------------------------------------
 
+-- The notification reaches an owner whose school sends no mail.
+CREATE FUNCTION internal.report_reset(p_staff_id uuid, p_action text) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM internal.audit_account(p_staff_id, p_action, '{}');
+  PERFORM internal.notify_staff(school_id, ARRAY[id], p_action, jsonb_build_object(
+    'actor_name', (SELECT full_name FROM staff_member WHERE id = app.get_user_id())
+  ))
+  FROM staff_member WHERE id = p_staff_id;
+END $$;
+
 -- An account that has never had a password gets an invitation; any other, a reset.
 CREATE FUNCTION internal.reset_password(p_staff_id uuid, p_code_hash text, p_encrypted_code text)
 RETURNS timestamptz LANGUAGE plpgsql AS $$
-DECLARE
-  is_reset boolean := EXISTS (SELECT FROM credential WHERE staff_id = p_staff_id);
 BEGIN
   PERFORM FROM internal.account WHERE staff_id = p_staff_id AND active AND email IS NOT NULL;
   IF NOT FOUND THEN PERFORM app.raise_error('no_active_login'); END IF;
   PERFORM internal.revoke_passwords(ARRAY[p_staff_id]);
-  PERFORM internal.audit_account(
-    p_staff_id, CASE WHEN is_reset THEN 'password_reset' ELSE 'invitation_issued' END, '{}');
-  RETURN internal.issue_code(
-    p_staff_id, CASE WHEN is_reset THEN 'reset' ELSE 'invitation' END::code_purpose,
-    p_code_hash, p_encrypted_code);
+  IF EXISTS (SELECT FROM credential WHERE staff_id = p_staff_id) THEN
+    PERFORM internal.report_reset(p_staff_id, 'password_reset');
+    RETURN internal.issue_code(p_staff_id, 'reset', p_code_hash, p_encrypted_code);
+  END IF;
+  PERFORM internal.audit_account(p_staff_id, 'invitation_issued', '{}');
+  RETURN internal.issue_code(p_staff_id, 'invitation', p_code_hash, p_encrypted_code);
 END $$;
 
 CREATE FUNCTION app.reset_password(p_staff_id uuid, p_code_hash text, p_encrypted_code text)
@@ -74,12 +94,6 @@ BEGIN
     NOT member.has_been_counsellor, app.has_mail_relay();
 END $$;
 
-CREATE FUNCTION app.has_mail_relay() RETURNS boolean
-LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  RETURN false;
-END $$;
-
 CREATE FUNCTION internal.reset_mfa(p_staff_id uuid) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
   detail staff_detail;
@@ -90,8 +104,8 @@ BEGIN
   UPDATE credential SET encrypted_mfa_secret = NULL, last_totp_step = 0, recovery_code_hashes = '{}'
   WHERE staff_id = p_staff_id;
   DELETE FROM auth_session WHERE staff_id = p_staff_id;
-  PERFORM internal.audit_account(p_staff_id, 'mfa_reset', '{}');
-  PERFORM internal.mail_account(detail, 'mfa_reset', '{}');
+  PERFORM internal.report_reset(p_staff_id, 'mfa_reset');
+  PERFORM internal.mail_account(detail, 'mfa_reset');
 END $$;
 
 CREATE FUNCTION app.reset_mfa(p_staff_id uuid) RETURNS void
@@ -122,7 +136,7 @@ BEGIN
 END $$;
 
 -- Before sign-in -----------------------------------------------------------------------------
--- Both functions ignore a signed-in caller, who could otherwise redeem a hash they chose.
+-- Both functions ignore a signed-in caller, who could otherwise redeem a hash they stored.
 
 CREATE FUNCTION app.request_password_code(p_email text, p_code_hash text, p_encrypted_code text)
 RETURNS void LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$

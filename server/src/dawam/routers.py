@@ -1,5 +1,7 @@
 """Every feature's router, in alphabetical order."""
 
+from dawam.features.accounts.router import router as accounts_router
+from dawam.features.audit.router import router as audit_router
 from dawam.features.auth.router import router as auth_router
 from dawam.features.classes.router import router as classes_router
 from dawam.features.dashboard.router import router as dashboard_router
@@ -7,9 +9,12 @@ from dawam.features.live.router import router as live_router
 from dawam.features.media.router import router as media_router
 from dawam.features.schools.router import router as schools_router
 from dawam.features.sheets.router import router as sheets_router
+from dawam.features.staff.router import router as staff_router
 from dawam.features.timetable.router import router as timetable_router
 
 ROUTERS = [
+    accounts_router,
+    audit_router,
     auth_router,
     classes_router,
     dashboard_router,
@@ -17,5 +22,6 @@ ROUTERS = [
     media_router,
     schools_router,
     sheets_router,
+    staff_router,
     timetable_router,
 ]

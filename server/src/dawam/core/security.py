@@ -14,7 +14,7 @@ from cryptography.fernet import Fernet
 from pydantic import BaseModel
 
 from dawam.core.errors import UnauthenticatedError
-from dawam.core.settings import Settings
+from dawam.core.settings import EncryptionSettings, Settings
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 
@@ -71,11 +71,11 @@ def create_cipher(encryption_key: str) -> Fernet:
     return Fernet(base64.urlsafe_b64encode(hashlib.sha256(encryption_key.encode()).digest()))
 
 
-def encrypt_secret(settings: Settings, secret: str) -> str:
+def encrypt_secret(settings: EncryptionSettings, secret: str) -> str:
     cipher = create_cipher(settings.encryption_key.get_secret_value())
     return cipher.encrypt(secret.encode()).decode()
 
 
-def decrypt_secret(settings: Settings, encrypted_secret: str) -> str:
+def decrypt_secret(settings: EncryptionSettings, encrypted_secret: str) -> str:
     cipher = create_cipher(settings.encryption_key.get_secret_value())
     return cipher.decrypt(encrypted_secret).decode()

@@ -6,14 +6,17 @@ from pydantic_settings import BaseSettings
 Secret = Annotated[SecretStr, Field(min_length=32)]
 
 
-class Settings(BaseSettings):
+class EncryptionSettings(BaseSettings):
+    encryption_key: Secret
+
+
+class Settings(EncryptionSettings):
     """Settings of the API and the worker, each read from the upper-case environment variable."""
 
     database_url: str
     database_pool_size: int = 10
     redis_url: str
     token_secret: Secret
-    encryption_key: Secret
 
 
 class MediaSettings(BaseSettings):

@@ -14,6 +14,7 @@ from dawam.features.accounts.schemas import (
 )
 from dawam.features.auth.attempts import clear_attempts, count_attempt
 from dawam.features.auth.codes import generate_recovery_codes, hash_code
+from dawam.features.outbox.signal import schedule_worker_signal
 
 
 async def request_password_code(resources: Resources, email: str) -> None:
@@ -27,6 +28,7 @@ async def request_password_code(resources: Resources, email: str) -> None:
             code_hash=code.code_hash,
             encrypted_code=code.encrypted_code,
         )
+    schedule_worker_signal()
 
 
 async def activate_account(resources: Resources, request: ActivationRequest) -> None:

@@ -4,7 +4,7 @@ from dawam.features.outbox.jobs import Job, JobKind, PermanentJobError
 from dawam.gateways.mail import MailMessage, SmtpSettings
 
 
-async def deliver_mail(job: Job) -> None:
+async def send_mail(job: Job, message: MailMessage) -> None:
     settings = job.resources.settings
     async with job.resources.database.begin() as session:
         encrypted_relay = await fetch_value(
@@ -12,10 +12,13 @@ async def deliver_mail(job: Job) -> None:
         )
     if encrypted_relay is None:
         raise PermanentJobError(f"School {job.school_id} no longer has an SMTP relay.")
-    await job.resources.gateways.mail.send(
-        SmtpSettings.model_validate_json(decrypt_secret(settings, encrypted_relay)),
-        MailMessage.model_validate_json(decrypt_secret(settings, job.payload["encrypted_message"])),
-    )
+    relay = SmtpSettings.model_validate_json(decrypt_secret(settings, encrypted_relay))
+    await job.resources.gateways.mail.send(relay, message)
+
+
+async def deliver_mail(job: Job) -> None:
+    message_json = decrypt_secret(job.resources.settings, job.payload["encrypted_message"])
+    await send_mail(job, MailMessage.model_validate_json(message_json))
 
 
 MAIL_JOB = JobKind("mail", deliver_mail)

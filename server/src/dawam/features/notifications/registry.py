@@ -1,7 +1,9 @@
 """Every feature's notification kinds, in alphabetical order of feature."""
 
+from dawam.features.accounts.notifications import ACCOUNT_NOTIFICATIONS
 from dawam.features.notifications.kinds import NotificationKind
 
 NOTIFICATION_KINDS: list[NotificationKind] = [
+    *ACCOUNT_NOTIFICATIONS,
     # One line per feature: `*FEATURE_NOTIFICATIONS,`
 ]

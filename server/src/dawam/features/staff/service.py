@@ -12,6 +12,7 @@ from dawam.core.live import publish_topics
 from dawam.core.pagination import Page, PageRequest
 from dawam.core.queries import run_sql, update_record
 from dawam.features.accounts.codes import create_account_code
+from dawam.features.outbox.signal import schedule_worker_signal
 from dawam.features.schools.models import StaffDetail, StaffMember
 from dawam.features.staff import queries
 from dawam.features.staff.errors import OwnLoginLockedError
@@ -52,6 +53,8 @@ async def get_managed_account(context: Context, staff_id: UUID) -> StaffAccount:
 
 
 async def publish_change(context: Context, staff_ids: Sequence[UUID]) -> None:
+    """Tell connected apps, and the worker, since the database may have queued mail."""
+    schedule_worker_signal()
     await publish_topics(context, "staff", "colleagues", "audit", permission=Permission.READ_STAFF)
     await publish_topics(context, "profile", staff_ids=staff_ids)
 
@@ -98,9 +101,7 @@ async def invite_if_pending(context: Context, account: StaffAccount) -> IssuedCo
     return issued_code
 
 
-async def update_account(
-    context: Context, staff_id: UUID, body: StaffUpdate
-) -> IssuedCode | None:
+async def update_account(context: Context, staff_id: UUID, body: StaffUpdate) -> IssuedCode | None:
     """Save `body`. Returns a code if the change left the account without a way to sign in."""
     await get_managed_account(context, staff_id)
     members_json = to_json([{"id": staff_id, "assignments": body.assignments}]).decode()
