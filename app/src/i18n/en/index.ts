@@ -1,3 +1,4 @@
+export { accounts } from './accounts';
 export { auth } from './auth';
 export { calendarNames } from './calendarNames';
 export { common } from './common';
@@ -8,6 +9,7 @@ export { navigation } from './navigation';
 export { print } from './print';
 export { settings } from './settings';
 export { sheets } from './sheets';
+export { staff } from './staff';
 export { students } from './students';
 export { timetable } from './timetable';
 export { timetableEditor } from './timetableEditor';

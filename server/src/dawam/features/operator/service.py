@@ -113,6 +113,7 @@ def reset_account(
     if request.new_email:
         check_email_unused(session, request.new_email)
         detail.email = request.new_email
+        session.flush()
     if request.includes_mfa:
         session.exec(select(func.internal.reset_mfa(member.id)))
     return issue_code(session, settings, detail)
