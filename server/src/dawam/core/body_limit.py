@@ -8,7 +8,10 @@ MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 
 class BodyLimitMiddleware:
-    """Refuses an oversized body by its declared length, or as soon as it streams past the limit."""
+    """Refuses an oversized body by its declared length, or as soon as it streams past the limit.
+
+    FastAPI's `max_body_size` answers in plain text, not in the API's error shape.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

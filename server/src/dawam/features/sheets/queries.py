@@ -1,6 +1,6 @@
 GET_SHEET = "SELECT app.get_sheet(:class_id, :date, :period_index)::text"
-LOCK_SHEET = "SELECT app.lock_sheet(:class_id, :date, :period_index)"
-RECORD_ROSTER = "SELECT app.record_roster(:class_id, :date, :period_index)"
+LOCK_SHEET = "SELECT app.lock_sheet(:class_id, :date, :period_index)::text"
+RECORD_ROSTER = "SELECT app.record_roster(:class_id, :date, :period_index)::text"
 
 LIST_OWN_SHEETS = """
     SELECT app.get_sheet(class_id, date, period_index)::text

@@ -15,9 +15,12 @@ from dawam.features.sheets.schemas import EntryEdit, Sheet
 MAX_PREFETCH_DAY_COUNT = 14
 
 
+async def fetch_sheet(context: Context, sql: str, key: SheetKey) -> Sheet:
+    return Sheet.model_validate_json(await fetch_value(context.session, sql, **key._asdict()))
+
+
 async def get_sheet(context: Context, key: SheetKey) -> Sheet:
-    sheet_json = await fetch_value(context.session, queries.GET_SHEET, **key._asdict())
-    return Sheet.model_validate_json(sheet_json)
+    return await fetch_sheet(context, queries.GET_SHEET, key)
 
 
 async def list_own_sheets(context: Context, from_date: date, to_date: date) -> list[Sheet]:
@@ -32,13 +35,8 @@ async def list_own_sheets(context: Context, from_date: date, to_date: date) -> l
     return [Sheet.model_validate_json(row[0]) for row in rows]
 
 
-async def lock_sheet(context: Context, key: SheetKey) -> Sheet:
-    await run_sql(context.session, queries.LOCK_SHEET, **key._asdict())
-    return await get_sheet(context, key)
-
-
 async def save_entries(context: Context, key: SheetKey, edits: list[EntryEdit]) -> Sheet:
-    sheet = await lock_sheet(context, key)
+    sheet = await fetch_sheet(context, queries.LOCK_SHEET, key)
     is_admin = context.has_permission(Permission.RECORD_ATTENDANCE)
     rows = merge_edits(sheet, edits, context.now, is_admin)
     await run_sql(
@@ -50,12 +48,12 @@ async def save_entries(context: Context, key: SheetKey, edits: list[EntryEdit]) 
         **key._asdict(),
     )
     if any(row["source"] == EntrySource.TEACHER for row in rows):
-        await run_sql(context.session, queries.RECORD_ROSTER, **key._asdict())
+        return await fetch_sheet(context, queries.RECORD_ROSTER, key)
     return await get_sheet(context, key)
 
 
 async def submit_sheet(context: Context, key: SheetKey, client_time: datetime) -> Sheet:
-    sheet = await lock_sheet(context, key)
+    sheet = await fetch_sheet(context, queries.LOCK_SHEET, key)
     if sheet.submitted_at is not None:
         return sheet
     submitted_at = min(client_time, context.now)
