@@ -2,6 +2,7 @@ from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 
 from dawam.gateways.mail import MailMessage, SmtpSettings
+from dawam.gateways.push import Device, PushPayload
 
 
 @dataclass
@@ -26,3 +27,15 @@ class FakeMailGateway:
 
     async def send(self, relay: SmtpSettings, message: MailMessage) -> None:
         self.messages.append(message)
+
+
+@dataclass
+class FakePushGateway:
+    devices: list[Device] = field(default_factory=list)
+    pushes: list[tuple[Device, PushPayload]] = field(default_factory=list)
+
+    async def register(self, device: Device) -> None:
+        self.devices.append(device)
+
+    async def send(self, device: Device, payload: PushPayload) -> None:
+        self.pushes.append((device, payload))

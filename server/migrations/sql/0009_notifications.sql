@@ -55,7 +55,7 @@ BEGIN
   )
   SELECT array_agg(DISTINCT staff_id) INTO recipient_ids FROM created;
   IF recipient_ids IS NOT NULL THEN
-    PERFORM app.publish('{notifications}', NULL, recipient_ids);
+    PERFORM app.publish('{notifications,me}', NULL, recipient_ids);
   END IF;
 END $$;
 
@@ -92,4 +92,73 @@ RETURNS void LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS 
     p_kind, p_params
   )
   FROM internal.caller
+$$;
+
+-- A timetable is edited one lesson at a time, so a recent unread notification is not repeated.
+CREATE FUNCTION app.notify_timetable_change(p_staff_ids uuid[], p_from_date date) RETURNS void
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT app.require_permission('manage_school');
+  SELECT internal.notify_staff(app.get_school_id(), ARRAY(
+    SELECT unnest(array_remove(p_staff_ids, app.get_user_id()))
+    EXCEPT
+    SELECT staff_id FROM notification
+    WHERE staff_id = ANY (p_staff_ids) AND kind = 'timetable_changed' AND read_at IS NULL
+      AND params = jsonb_build_object('from_date', p_from_date)
+      AND created_at > app.get_now() - interval '1 hour'
+  ), 'timetable_changed', jsonb_build_object('from_date', p_from_date))
+$$;
+
+CREATE FUNCTION app.delete_old_notifications() RETURNS void
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT internal.require_worker();
+  DELETE FROM notification WHERE created_at < app.get_now() - interval '180 days'
+$$;
+
+-- Device tokens ------------------------------------------------------------------------------
+
+-- Moves p_token to the caller's session, from whichever user and school held it.
+CREATE FUNCTION app.register_device(p_session_id uuid, p_token text, p_platform device_platform)
+RETURNS void LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  PERFORM FROM auth_session
+  WHERE id = p_session_id AND staff_id = (SELECT id FROM internal.caller) FOR NO KEY UPDATE;
+  IF NOT FOUND THEN PERFORM app.raise_error('forbidden'); END IF;
+  DELETE FROM device_token WHERE session_id = p_session_id AND token <> p_token;
+  INSERT INTO device_token (token, school_id, staff_id, session_id, platform)
+  SELECT p_token, school_id, id, p_session_id, p_platform FROM internal.caller
+  ON CONFLICT (token) DO UPDATE SET (school_id, staff_id, session_id, platform) =
+    (excluded.school_id, excluded.staff_id, excluded.session_id, excluded.platform);
+END $$;
+
+CREATE FUNCTION internal.delete_device_tokens() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF TG_TABLE_NAME = 'school' THEN
+    DELETE FROM device_token WHERE school_id = NEW.id;
+  ELSE
+    DELETE FROM device_token WHERE staff_id = NEW.id;
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER delete_device_tokens AFTER UPDATE OF active ON staff_member
+  FOR EACH ROW WHEN (NOT NEW.active) EXECUTE FUNCTION internal.delete_device_tokens();
+CREATE TRIGGER delete_device_tokens AFTER UPDATE OF subscription_active ON school
+  FOR EACH ROW WHEN (NOT NEW.subscription_active) EXECUTE FUNCTION internal.delete_device_tokens();
+
+-- No row if the session ended or lost its token after the push was queued.
+CREATE FUNCTION app.get_push(p_notification_id uuid, p_session_id uuid)
+RETURNS TABLE (
+  staff_id uuid, token text, platform device_platform, language language_code, kind text,
+  params jsonb
+) LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT internal.require_worker();
+  SELECT staff_id, token, platform, language, kind, params
+  FROM notification JOIN device_token USING (staff_id) JOIN staff_detail USING (staff_id)
+  WHERE notification.id = p_notification_id AND session_id = p_session_id
+$$;
+
+CREATE FUNCTION app.delete_device_token(p_token text) RETURNS void
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT internal.require_worker();
+  DELETE FROM device_token WHERE token = p_token
 $$;

@@ -99,3 +99,10 @@ LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
   SELECT internal.require_worker();
   DELETE FROM outbox_job WHERE state <> 'pending' AND run_at < now() - interval '7 days'
 $$;
+
+CREATE FUNCTION app.delete_expired_sessions() RETURNS void
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT internal.require_worker();
+  DELETE FROM auth_session WHERE expires_at <= now();
+  DELETE FROM attempt_counter WHERE expires_at <= now();
+$$;

@@ -3,15 +3,17 @@
 from dawam.features.accounts.mail import ACCOUNT_MAIL_JOB
 from dawam.features.mail.delivery import MAIL_JOB
 from dawam.features.media.service import delete_orphan_media
+from dawam.features.notifications.delivery import PUSH_JOB
+from dawam.features.outbox.cleanups import delete_expired_records
 from dawam.features.outbox.jobs import CleanupTask, JobKind
-from dawam.features.outbox.service import delete_finished_jobs
 
 JOB_KINDS: list[JobKind] = [
     ACCOUNT_MAIL_JOB,
     MAIL_JOB,
+    PUSH_JOB,
 ]
 
 CLEANUP_TASKS: list[CleanupTask] = [
-    delete_finished_jobs,
+    delete_expired_records,
     delete_orphan_media,
 ]

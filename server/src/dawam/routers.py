@@ -7,6 +7,7 @@ from dawam.features.classes.router import router as classes_router
 from dawam.features.dashboard.router import router as dashboard_router
 from dawam.features.live.router import router as live_router
 from dawam.features.media.router import router as media_router
+from dawam.features.notifications.router import router as notifications_router
 from dawam.features.schools.router import router as schools_router
 from dawam.features.sheets.router import router as sheets_router
 from dawam.features.staff.router import router as staff_router
@@ -20,6 +21,7 @@ ROUTERS = [
     dashboard_router,
     live_router,
     media_router,
+    notifications_router,
     schools_router,
     sheets_router,
     staff_router,

@@ -38,3 +38,16 @@ def call_service(user, function, *arguments):
             return await function(context, *arguments)
 
     return client.portal.call(call_in_context)
+
+
+def list_jobs(school):
+    return school.factory.run_sql(
+        "SELECT state, attempt_count FROM outbox_job WHERE school_id = :id", id=school.id
+    )
+
+
+def make_jobs_due(school):
+    """Skip each retry delay and lease of the school's jobs."""
+    school.factory.run_sql(
+        "UPDATE outbox_job SET run_at = now() WHERE school_id = :id", id=school.id
+    )

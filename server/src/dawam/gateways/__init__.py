@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from dawam.gateways.clock import Clock
 from dawam.gateways.mail import MailGateway
 from dawam.gateways.media import MediaGateway
+from dawam.gateways.push import PushGateway
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -12,3 +13,4 @@ class Gateways:
     clock: Clock
     mail: MailGateway
     media: MediaGateway
+    push: PushGateway

@@ -2,8 +2,10 @@
 
 from dawam.features.accounts.notifications import ACCOUNT_NOTIFICATIONS
 from dawam.features.notifications.kinds import NotificationKind
+from dawam.features.timetable.notifications import TIMETABLE_NOTIFICATIONS
 
 NOTIFICATION_KINDS: list[NotificationKind] = [
     *ACCOUNT_NOTIFICATIONS,
     # One line per feature: `*FEATURE_NOTIFICATIONS,`
+    *TIMETABLE_NOTIFICATIONS,
 ]

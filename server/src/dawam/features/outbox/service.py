@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic_core import to_json
 
-from dawam.core.context import Context, Resources
-from dawam.core.queries import fetch_value, run_sql
+from dawam.core.context import Context
+from dawam.core.queries import fetch_value
 from dawam.features.outbox.jobs import JobKind
 from dawam.features.outbox.signal import schedule_worker_signal
 
@@ -20,8 +20,3 @@ async def enqueue_job(context: Context, kind: JobKind, payload: Mapping[str, obj
     )
     schedule_worker_signal()
     return job_id
-
-
-async def delete_finished_jobs(resources: Resources) -> None:
-    async with resources.database.begin() as session:
-        await run_sql(session, "SELECT app.delete_finished_jobs()")

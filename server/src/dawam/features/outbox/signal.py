@@ -10,6 +10,7 @@ import structlog
 from arq import ArqRedis
 from fastapi import BackgroundTasks
 from fastapi.requests import HTTPConnection
+from pydantic_core import from_json, to_json
 from redis.exceptions import RedisError
 from sqlalchemy import make_url
 
@@ -35,6 +36,8 @@ def create_queue(settings: Settings) -> ArqRedis:
     """Return a client that connects at its first command, so that start-up needs no Redis."""
     queue: ArqRedis = ArqRedis.from_url(settings.redis_url)
     queue.default_queue_name = get_queue_name(settings)
+    # The default, pickle, would let whoever can write to Redis run code in the worker.
+    queue.job_serializer, queue.job_deserializer = to_json, from_json
     return queue
 
 

@@ -28,6 +28,7 @@ class Profile(Colleague):
     permissions: list[Permission]
     assignment_kinds: list[AssignmentKind]
     school: SchoolSummary
+    unread_notification_count: int
     server_time: datetime
 
 

@@ -4,6 +4,7 @@ from dawam.core.context import Context
 from dawam.core.enums import Language
 from dawam.core.pagination import Page, PageRequest
 from dawam.core.queries import run_sql
+from dawam.features.notifications.service import count_unread_notifications
 from dawam.features.schools.models import Assignment, School, StaffDetail, StaffMember
 from dawam.features.schools.schemas import Colleague, Profile
 
@@ -32,6 +33,7 @@ async def get_profile(context: Context) -> Profile:
         permissions=sorted(user.permissions),
         assignment_kinds=sorted(assignment_kinds),
         school=school,
+        unread_notification_count=await count_unread_notifications(context),
         server_time=context.now,
     )
 

@@ -9,6 +9,7 @@ from dawam.core.context import Context
 from dawam.core.enums import Permission
 from dawam.core.live import publish_topics
 from dawam.core.queries import run_sql
+from dawam.features.timetable.notifications import notify_timetable_change
 from dawam.features.timetable_editor.errors import TimetableHistoryLockedError
 from dawam.features.timetable_editor.plan import (
     Slot,
@@ -104,4 +105,7 @@ async def apply_timetable_changes(
     await lock_timetable(context)
     plan = await plan_timetable_changes(context, from_date, lessons, cleared_slots)
     await write_plan(context, plan)
+    changed_lessons = [*plan.added, *(stored.lesson for stored in plan.removed)]
+    teacher_ids = (lesson.teacher_id for lesson in changed_lessons)
+    await notify_timetable_change(context, teacher_ids, from_date)
     return plan
