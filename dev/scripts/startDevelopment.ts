@@ -86,6 +86,7 @@ async function main(): Promise<void> {
     });
   superviseProcesses([
     startServerProcess('api', '--host', host, '--port', apiPort),
+    startServerProcess('worker'),
     spawn(
       process.execPath,
       [

@@ -24,6 +24,7 @@ export class Backend {
 
   async start(): Promise<void> {
     await this.runCommand('prepare', '--now', START_TIME);
+    this.startProcess('worker');
     const port = await findFreePort();
     const apiProcess = this.startProcess('api', '--host', '127.0.0.1', '--port', String(port));
     while (!(await isListening('127.0.0.1', port))) {

@@ -10,6 +10,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dawam.app import create_app
 from dawam.core.migration import upgrade_database
+from dawam.worker import run_worker
 from dev.database import (
     build_database_url,
     create_database,
@@ -81,6 +82,13 @@ def serve_api(name: NameOption = DEFAULT_NAME, host: str = "127.0.0.1", port: in
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )
     uvicorn.run(app, host=host, port=port, log_level="warning")
+
+
+@cli.command("worker")
+def serve_worker(name: NameOption = DEFAULT_NAME) -> None:
+    """Run the worker with fake gateways, which print each mail and push."""
+    environment = load_environment(name)
+    run_worker(environment.settings, environment.gateways)
 
 
 @cli.command("drop")

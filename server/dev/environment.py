@@ -12,7 +12,7 @@ from dawam.core.settings import Settings
 from dawam.gateways import Gateways
 from dawam.gateways.media import DiskMediaGateway
 from dev.database import drop_database
-from dev.fakes import FakeMailGateway, OffsetClock
+from dev.fakes import FakeMailGateway, FakePushGateway, OffsetClock
 
 STATE_ROOT = Path(__file__).parent.parent / ".dev"
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
@@ -29,6 +29,7 @@ def create_gateways(name: str, clock_offset: timedelta = timedelta()) -> Gateway
     return Gateways(
         clock=OffsetClock(clock_offset),
         mail=FakeMailGateway(),
+        push=FakePushGateway(),
         media=DiskMediaGateway(STATE_ROOT / name / "media"),
     )
 

@@ -27,6 +27,7 @@ class FakeMailGateway:
 
     async def send(self, relay: SmtpSettings, message: MailMessage) -> None:
         self.messages.append(message)
+        print(f"Mail to {message.recipient}: {message.subject}\n{message.text}", flush=True)
 
 
 @dataclass
@@ -39,3 +40,4 @@ class FakePushGateway:
 
     async def send(self, device: Device, payload: PushPayload) -> None:
         self.pushes.append((device, payload))
+        print(f"Push to {device.user_id}: {payload.title}", flush=True)

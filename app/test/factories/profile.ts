@@ -17,6 +17,7 @@ export function buildProfile(overrides: Partial<Schemas['Profile']> = {}): Schem
       timezone: 'Asia/Riyadh',
       weekdays: [0, 1, 2, 3, 4],
     },
+    unread_notification_count: 0,
     server_time: NOW,
     ...overrides,
   };

@@ -1,7 +1,9 @@
 from dawam.gateways import Gateways
-from dev.fakes import FakeMailGateway
+from dev.fakes import FakeMailGateway, FakePushGateway
 from tests.support.media import MemoryMediaGateway
 
 
 def create_test_gateways(clock):
-    return Gateways(clock=clock, mail=FakeMailGateway(), media=MemoryMediaGateway())
+    return Gateways(
+        clock=clock, mail=FakeMailGateway(), push=FakePushGateway(), media=MemoryMediaGateway()
+    )

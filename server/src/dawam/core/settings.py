@@ -21,7 +21,7 @@ class Settings(EncryptionSettings):
     # Without a relay, notifications reach only the in-app list.
     push_relay_url: str | None = None
     # The iOS bundle identifier.
-    apns_topic: str = "BUNDLE"
+    apns_topic: str = "app.dawam.staff"
 
 
 class MediaSettings(BaseSettings):

@@ -10,8 +10,13 @@ from pydantic import AfterValidator, BaseModel, EmailStr, Field
 
 SMTP_TIMEOUT_SECONDS = 15
 
-# A line break would end a header.
-HeaderText = Annotated[str, AfterValidator(lambda text: " ".join(text.split()))]
+
+def sanitize_header(text: str) -> str:
+    # A line break would end the header. The email package decodes "=?...?=", which can hide one.
+    return " ".join(text.split()).replace("=?", "= ?")
+
+
+HeaderText = Annotated[str, AfterValidator(sanitize_header)]
 
 
 class SmtpSecurity(StrEnum):
