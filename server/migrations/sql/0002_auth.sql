@@ -21,6 +21,7 @@ CREATE TABLE auth_session (
   -- Set by an enrolment, and moved to the credential by its first valid code.
   pending_mfa_secret text,
   expires_at timestamptz NOT NULL,
+  UNIQUE (school_id, id),
   FOREIGN KEY (school_id, staff_id) REFERENCES staff_member (school_id, id)
 );
 CREATE INDEX ON auth_session (staff_id);

@@ -24,8 +24,9 @@ CREATE TABLE device_token (
   token text PRIMARY KEY,
   school_id uuid NOT NULL,
   staff_id uuid NOT NULL,
-  session_id uuid NOT NULL UNIQUE REFERENCES auth_session ON DELETE CASCADE,
+  session_id uuid NOT NULL UNIQUE,
   platform device_platform NOT NULL,
+  FOREIGN KEY (school_id, session_id) REFERENCES auth_session (school_id, id) ON DELETE CASCADE,
   FOREIGN KEY (school_id, staff_id) REFERENCES staff_member (school_id, id)
 );
 CREATE INDEX ON device_token (staff_id);

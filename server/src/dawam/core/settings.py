@@ -17,7 +17,6 @@ class Settings(EncryptionSettings):
     database_pool_size: int = 10
     redis_url: str
     token_secret: Secret
-    encryption_key: Secret
     # Without a relay, notifications reach only the in-app list.
     push_relay_url: str | None = None
     # The iOS bundle identifier.

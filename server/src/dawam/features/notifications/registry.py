@@ -6,6 +6,5 @@ from dawam.features.timetable.notifications import TIMETABLE_NOTIFICATIONS
 
 NOTIFICATION_KINDS: list[NotificationKind] = [
     *ACCOUNT_NOTIFICATIONS,
-    # One line per feature: `*FEATURE_NOTIFICATIONS,`
     *TIMETABLE_NOTIFICATIONS,
 ]
