@@ -64,3 +64,8 @@ def school(factory):
 @pytest.fixture
 def other_school(factory):
     return SchoolFixture(factory)
+
+
+@pytest.fixture
+def principal(school):
+    return school.add_user("principal", "عبدالرحمن السبيعي")

@@ -59,7 +59,11 @@ CREATE TABLE period (
   end_time time NOT NULL CHECK (end_time > start_time),
   PRIMARY KEY (bell_schedule_id, weekday, period_index),
   FOREIGN KEY (school_id, bell_schedule_id) REFERENCES bell_schedule (school_id, id)
-    ON DELETE CASCADE
+    ON DELETE CASCADE,
+  CONSTRAINT period_no_overlap EXCLUDE USING gist (
+    bell_schedule_id WITH =, weekday WITH =,
+    tsrange(date '2000-01-01' + start_time, date '2000-01-01' + end_time) WITH &&
+  )
 );
 
 DO $$

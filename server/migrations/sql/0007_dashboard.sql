@@ -39,6 +39,11 @@ LANGUAGE sql STABLE AS $$
     AND period_index IN (
       SELECT period_index FROM app.resolve_periods(p_school_id, p_date, p_date)
       WHERE starts_at <= app.get_now()
+      UNION
+      -- A recorded period stays listed after it is removed from the bell schedule.
+      SELECT period_index FROM lesson_sheet
+      WHERE school_id = p_school_id AND date = p_date AND is_recorded
+        AND (SELECT holiday_name IS NULL FROM app.resolve_days(p_school_id, p_date, p_date))
     )
   GROUP BY student_id, class_id, attendance
 $$;

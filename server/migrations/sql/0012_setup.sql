@@ -63,3 +63,73 @@ BEGIN
 END $$;
 CREATE TRIGGER protect_history AFTER INSERT OR UPDATE OR DELETE ON lesson
   FOR EACH ROW EXECUTE FUNCTION internal.protect_lesson_history();
+
+-- Classes ------------------------------------------------------------------------------------
+
+-- A lesson that ends today does not count: it may be locked, and nothing could remove it.
+CREATE FUNCTION internal.check_class_empty() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  today date := app.get_today();
+BEGIN
+  IF row_security_active(TG_RELID) AND (
+    EXISTS (SELECT FROM enrolment WHERE class_id = NEW.id AND (ends_on IS NULL OR ends_on >= today))
+    OR EXISTS (SELECT FROM lesson WHERE class_id = NEW.id AND (ends_on IS NULL OR ends_on > today))
+  ) THEN
+    PERFORM app.raise_error('class_not_empty');
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER check_empty AFTER UPDATE OF archived ON school_class
+  FOR EACH ROW WHEN (NEW.archived) EXECUTE FUNCTION internal.check_class_empty();
+
+-- Calendar -----------------------------------------------------------------------------------
+
+CREATE FUNCTION internal.check_terms_inside_years() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF row_security_active(TG_RELID) AND EXISTS (
+    SELECT FROM term JOIN academic_year ON academic_year.id = term.academic_year_id
+    WHERE term.starts_on < academic_year.starts_on OR term.ends_on > academic_year.ends_on
+  ) THEN
+    PERFORM app.raise_error('term_outside_year');
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE CONSTRAINT TRIGGER check_terms AFTER INSERT OR UPDATE ON term INITIALLY DEFERRED
+  FOR EACH ROW EXECUTE FUNCTION internal.check_terms_inside_years();
+CREATE CONSTRAINT TRIGGER check_terms AFTER UPDATE ON academic_year INITIALLY DEFERRED
+  FOR EACH ROW EXECUTE FUNCTION internal.check_terms_inside_years();
+
+-- Refuses to take p_dates out of the school calendar if one of them has a recorded sheet.
+CREATE FUNCTION app.check_dates_unrecorded(p_dates datemultirange) RETURNS void
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  IF EXISTS (
+    SELECT FROM unnest(p_dates) AS dates
+    JOIN lesson_sheet ON date >= lower(dates) AND date < upper(dates) AND is_recorded
+  ) THEN
+    PERFORM app.raise_error('date_has_attendance');
+  END IF;
+END $$;
+
+CREATE FUNCTION internal.protect_term_history() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF row_security_active(TG_RELID) THEN
+    PERFORM app.check_dates_unrecorded(
+      datemultirange(daterange(OLD.starts_on, OLD.ends_on, '[]'))
+      - (SELECT coalesce(range_agg(daterange(starts_on, ends_on, '[]')), '{}') FROM term)
+    );
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE CONSTRAINT TRIGGER protect_history AFTER UPDATE OR DELETE ON term INITIALLY DEFERRED
+  FOR EACH ROW EXECUTE FUNCTION internal.protect_term_history();
+
+CREATE FUNCTION internal.protect_holiday_history() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF row_security_active(TG_RELID) THEN
+    PERFORM app.check_dates_unrecorded(datemultirange(daterange(NEW.starts_on, NEW.ends_on, '[]')));
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER protect_history AFTER INSERT OR UPDATE ON holiday
+  FOR EACH ROW EXECUTE FUNCTION internal.protect_holiday_history();

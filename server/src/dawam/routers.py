@@ -3,27 +3,33 @@
 from dawam.features.accounts.router import router as accounts_router
 from dawam.features.audit.router import router as audit_router
 from dawam.features.auth.router import router as auth_router
+from dawam.features.calendar.router import router as calendar_router
 from dawam.features.classes.router import router as classes_router
 from dawam.features.dashboard.router import router as dashboard_router
 from dawam.features.live.router import router as live_router
 from dawam.features.media.router import router as media_router
 from dawam.features.notifications.router import router as notifications_router
 from dawam.features.schools.router import router as schools_router
+from dawam.features.setup.router import router as setup_router
 from dawam.features.sheets.router import router as sheets_router
 from dawam.features.staff.router import router as staff_router
 from dawam.features.timetable.router import router as timetable_router
+from dawam.features.timetable_editor.router import router as timetable_editor_router
 
 ROUTERS = [
     accounts_router,
     audit_router,
     auth_router,
+    calendar_router,
     classes_router,
     dashboard_router,
     live_router,
     media_router,
     notifications_router,
     schools_router,
+    setup_router,
     sheets_router,
     staff_router,
+    timetable_editor_router,
     timetable_router,
 ]

@@ -1,6 +1,9 @@
+export { academicCalendar } from './academicCalendar';
 export { accounts } from './accounts';
 export { auth } from './auth';
+export { bells } from './bells';
 export { calendarNames } from './calendarNames';
+export { classes } from './classes';
 export { common } from './common';
 export { dashboard } from './dashboard';
 export { home } from './home';
@@ -8,6 +11,7 @@ export { media } from './media';
 export { navigation } from './navigation';
 export { print } from './print';
 export { settings } from './settings';
+export { setup } from './setup';
 export { sheets } from './sheets';
 export { staff } from './staff';
 export { students } from './students';

@@ -22,6 +22,7 @@ Timestamp = Annotated[
     AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), le=datetime(2100, 1, 1, tzinfo=UTC))
 ]
 PeriodIndex = Annotated[int, Field(ge=1, le=12)]
+Weekday = Annotated[int, Field(ge=0, le=6, description="0 is Sunday.")]
 
 
 class RequestSchema(BaseModel):

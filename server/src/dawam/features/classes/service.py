@@ -5,8 +5,9 @@ from dawam.core.context import Context
 from dawam.core.enums import Permission
 from dawam.core.live import publish_topics
 from dawam.core.pagination import Page, PageRequest
-from dawam.core.queries import run_sql
-from dawam.features.classes.schemas import ClassSummary
+from dawam.core.queries import run_sql, update_record
+from dawam.features.classes.models import SchoolClass
+from dawam.features.classes.schemas import ClassName, ClassSummary
 
 LIST_CLASSES = """
     SELECT id, grade, section, (
@@ -52,3 +53,10 @@ async def create_classes(
     await publish_topics(context, "classes", "setup")
     rows = await run_sql(context.session, LIST_CLASS_IDS)
     return {(row.grade, row.section): row.id for row in rows}
+
+
+async def update_class(context: Context, class_id: UUID, **values: object) -> ClassName:
+    context.require_permission(Permission.MANAGE_CLASSES)
+    school_class = await update_record(context.session, SchoolClass, class_id, values)
+    await publish_topics(context, "classes", "setup", "timetable", "sheets", "students")
+    return ClassName.model_validate(school_class)

@@ -7,6 +7,8 @@ from itertools import product
 from typing import NamedTuple
 from uuid import UUID
 
+ONE_DAY = timedelta(days=1)
+
 
 class Slot(NamedTuple):
     class_id: UUID
@@ -40,6 +42,18 @@ class StoredLesson(NamedTuple):
     ends_on: date | None
     is_locked: bool
 
+    def find_next_date(self, from_date: date) -> date | None:
+        """Return the first occurrence from `from_date` on that may still change, if any."""
+        first_date = from_date + ONE_DAY if self.is_locked else from_date
+        next_date = get_next_occurrence(self.lesson.weekday, max(first_date, self.starts_on))
+        return next_date if next_date <= (self.ends_on or date.max) else None
+
+
+class NewLesson(NamedTuple):
+    lesson: WeeklyLesson
+    starts_on: date
+    ends_on: date | None = None
+
 
 @dataclass
 class TimetablePlan:
@@ -48,10 +62,6 @@ class TimetablePlan:
     added: dict[WeeklyLesson, date] = field(default_factory=dict)
     removed: dict[StoredLesson, date] = field(default_factory=dict)
     unchanged: set[WeeklyLesson] = field(default_factory=set)
-
-    def list_teacher_ids(self) -> set[UUID]:
-        lessons = [*self.added, *(stored.lesson for stored in self.removed)]
-        return {lesson.teacher_id for lesson in lessons}
 
 
 def get_next_occurrence(weekday: int, from_date: date) -> date:
@@ -73,14 +83,14 @@ def find_deferred_slots(
 def build_plan(
     stored_lessons: Collection[StoredLesson],
     lessons: Collection[WeeklyLesson],
-    cleared_slots: Iterable[Slot],
+    slots: Iterable[Slot],
     from_date: date,
 ) -> TimetablePlan:
+    """Plan for `slots` to hold only `lessons` from `from_date` on."""
     desired_lessons = set(lessons)
     deferred_slots = find_deferred_slots(stored_lessons, lessons)
     first_dates = {
-        slot: from_date + timedelta(days=1) if slot in deferred_slots else from_date
-        for slot in [*cleared_slots, *(lesson.slot for lesson in lessons)]
+        slot: from_date + ONE_DAY if slot in deferred_slots else from_date for slot in slots
     }
     plan = TimetablePlan()
     for stored in stored_lessons:

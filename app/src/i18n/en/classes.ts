@@ -1,0 +1,30 @@
+export const classes = {
+  title: 'Classes',
+  count_one: '{{count}} class',
+  count_other: '{{count}} classes',
+  add: 'Add classes',
+  added: 'Classes added',
+  edit: 'Edit class',
+  emptyTitle: 'No classes yet',
+  emptyMessage:
+    'Pick grades and sections to add them all at once, or import students to create their classes.',
+  grade: 'Grade',
+  grades: 'Grades',
+  section: 'Section',
+  sections: 'Sections of each grade',
+  naming: 'Section names',
+  letters: 'Letters',
+  numbers: 'Numbers',
+  preview: 'New classes',
+  allExist: 'These classes already exist.',
+  renameHint:
+    'Earlier sheets show the new name too. To promote students, move them to another class.',
+  archive: 'Archive class',
+  archiveTitle: 'Archive this class?',
+  archiveMessage: 'It leaves the lists. Its sheets and grades stay.',
+  archived: 'Class archived',
+  errors: {
+    class_name_taken: 'This grade already has that section.',
+    class_not_empty: 'Move the students and clear the timetable before archiving.',
+  },
+};
