@@ -7,6 +7,8 @@ export default defineConfig({
   outputDir: '../test-results',
   forbidOnly: Boolean(process.env.CI),
   workers: 1,
+  // Each failure restarts the worker and seeds a new database, so a broken build stops early.
+  maxFailures: process.env.CI ? 10 : 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,8 +1,9 @@
 // `npm run screenshots -- [PATTERN] [--width 320] [--height 1600] [--text-scale 1.3] [--workers 2]`
 import { spawnSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { ROOT_DIRECTORY } from './paths';
+import { ACCESSIBILITY_REPORT_PATH, ROOT_DIRECTORY } from './paths';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -36,3 +37,9 @@ const { status } = spawnSync(
   },
 );
 process.exitCode = status ?? 1;
+
+// Playwright empties test-results/ at the start of a run.
+if (existsSync(ACCESSIBILITY_REPORT_PATH)) {
+  console.error(`Accessibility violations:\n${readFileSync(ACCESSIBILITY_REPORT_PATH, 'utf8')}`);
+  process.exitCode = 1;
+}

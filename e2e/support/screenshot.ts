@@ -1,9 +1,10 @@
+import { appendFileSync } from 'node:fs';
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { ROOT_DIRECTORY } from '../../dev/scripts/paths';
+import { ACCESSIBILITY_REPORT_PATH, ROOT_DIRECTORY } from '../../dev/scripts/paths';
 
 const { VIEWPORT_WIDTH, TEXT_SCALE } = process.env;
 
@@ -41,15 +42,19 @@ export async function saveScreenshot(page: Page, fileName: string): Promise<void
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
 }
 
-/** Returns one line for each WCAG A or AA rule that the page violates. */
-export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+/** Adds the page's WCAG A and AA violations to the report, which fails the run at its end. */
+export async function recordAccessibilityViolations(page: Page, screenName: string): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .disableRules(BROWSER_ONLY_RULES)
     .analyze();
-  return violations.map(
-    ({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0]?.html.slice(0, 240)}`,
-  );
+  for (const { id, nodes } of violations) {
+    const firstElement = nodes[0]?.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200);
+    appendFileSync(
+      ACCESSIBILITY_REPORT_PATH,
+      `${screenName}: ${id} (${nodes.length}) ${firstElement}\n`,
+    );
+  }
 }
