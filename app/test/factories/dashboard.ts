@@ -30,6 +30,19 @@ export function buildOutOfClassStudent(
   };
 }
 
+export function buildCoverTotals(
+  overrides: Partial<Schemas['CoverTotals']> = {},
+): Schemas['CoverTotals'] {
+  return {
+    open_count: 0,
+    missed_count: 0,
+    filled_count: 0,
+    unacknowledged_count: 0,
+    next_open_lesson: null,
+    ...overrides,
+  };
+}
+
 export function buildDashboard(
   overrides: Partial<Schemas['Dashboard']> = {},
 ): Schemas['Dashboard'] {
@@ -42,6 +55,7 @@ export function buildDashboard(
     absent_student_count: 36,
     late_student_count: 12,
     out_of_class: [],
+    covers: buildCoverTotals(),
     ...overrides,
   };
 }

@@ -4,9 +4,11 @@ from collections.abc import Callable
 
 from sqlmodel import Session
 
+from dev.demo.covers import seed_covers
 from dev.demo.school import DemoSchool
 from dev.demo.sheets import seed_admin_entries
 
 FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
     seed_admin_entries,
+    seed_covers,
 ]

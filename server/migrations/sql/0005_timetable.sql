@@ -37,9 +37,12 @@ CREATE TABLE cover_assignment (
   absent_teacher_id uuid NOT NULL,
   cover_teacher_id uuid,
   state cover_state NOT NULL DEFAULT 'open',
+  -- True while a co-teacher, or that co-teacher's cover, takes every class of the lesson.
+  is_co_taught boolean NOT NULL DEFAULT false,
   CHECK ((cover_teacher_id IS NOT NULL) = (state IN ('assigned', 'acknowledged'))),
   UNIQUE (absent_teacher_id, date, period_index),
-  UNIQUE (cover_teacher_id, date, period_index),
+  -- Checked at the end of each statement, so that one statement can swap two teachers.
+  UNIQUE (cover_teacher_id, date, period_index) DEFERRABLE,
   FOREIGN KEY (school_id, absent_teacher_id) REFERENCES staff_member (school_id, id),
   FOREIGN KEY (school_id, cover_teacher_id) REFERENCES staff_member (school_id, id)
 );

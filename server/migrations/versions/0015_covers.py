@@ -8,3 +8,4 @@ down_revision = "0014_imports"
 
 def upgrade() -> None:
     run_script("0015_covers.sql")
+    run_script("0015_covers_sync.sql")

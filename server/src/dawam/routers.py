@@ -5,6 +5,7 @@ from dawam.features.audit.router import router as audit_router
 from dawam.features.auth.router import router as auth_router
 from dawam.features.calendar.router import router as calendar_router
 from dawam.features.classes.router import router as classes_router
+from dawam.features.covers.router import router as covers_router
 from dawam.features.dashboard.router import router as dashboard_router
 from dawam.features.live.router import router as live_router
 from dawam.features.media.router import router as media_router
@@ -22,6 +23,7 @@ ROUTERS = [
     auth_router,
     calendar_router,
     classes_router,
+    covers_router,
     dashboard_router,
     live_router,
     media_router,

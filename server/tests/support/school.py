@@ -4,6 +4,7 @@ from itertools import count
 from dawam.core.enums import Role
 from dawam.features.calendar.models import AcademicYear, BellSchedule, Holiday, Term
 from dawam.features.classes.models import Enrolment, SchoolClass, Student
+from dawam.features.covers.models import TeacherAbsence
 from dawam.features.schools.models import Assignment, School, StaffDetail, StaffMember
 from dawam.features.sheets.keys import format_sheet_id
 from dawam.features.timetable.models import CoverAssignment, Lesson
@@ -101,8 +102,8 @@ class SchoolFixture:
         )
 
     def add_cover(self, cover_teacher, day=TODAY, period_index=3):
-        """Have `cover_teacher` stand in for `teacher`."""
-        return self.factory.add(
+        """Have `cover_teacher` stand in for `teacher`, who is absent in that period only."""
+        cover = self.factory.add(
             CoverAssignment(
                 school_id=self.id,
                 date=day,
@@ -112,6 +113,17 @@ class SchoolFixture:
                 state="assigned",
             )
         )
+        self.factory.add(
+            TeacherAbsence(
+                school_id=self.id,
+                staff_id=self.teacher.id,
+                starts_on=day,
+                ends_on=day,
+                first_period_index=period_index,
+                last_period_index=period_index,
+            )
+        )
+        return cover
 
     def get_sheet_id(self, day=TODAY, period_index=3, school_class=None):
         return format_sheet_id((school_class or self.school_class).id, day, period_index)

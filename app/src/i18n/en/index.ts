@@ -5,6 +5,7 @@ export { bells } from './bells';
 export { calendarNames } from './calendarNames';
 export { classes } from './classes';
 export { common } from './common';
+export { covers } from './covers';
 export { dashboard } from './dashboard';
 export { home } from './home';
 export { media } from './media';

@@ -6,6 +6,7 @@ from pydantic import Field, computed_field
 
 from dawam.core.schemas import ResponseSchema
 from dawam.features.classes.schemas import ClassName
+from dawam.features.covers.schemas import CoverTotals
 from dawam.features.sheets.models import Attendance
 
 
@@ -60,6 +61,7 @@ class Dashboard(ResponseSchema):
     absent_student_count: int
     late_student_count: int
     out_of_class: list[OutOfClassStudent]
+    covers: CoverTotals
 
 
 class ClassAttendance(AttendanceTotals):

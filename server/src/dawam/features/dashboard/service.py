@@ -7,7 +7,10 @@ from dawam.features.dashboard.schemas import Dashboard, DayAttendance
 from dawam.features.timetable.schemas import DatedLesson
 from dawam.features.timetable.service import resolve_lessons
 
-GET_DASHBOARD = "SELECT app.get_dashboard_totals() AS totals, app.list_out_of_class() AS students"
+GET_DASHBOARD = """
+    SELECT app.get_dashboard_totals() AS totals, app.list_out_of_class() AS students,
+        app.get_cover_totals() AS covers
+"""
 
 LIST_CLASS_ATTENDANCE = """
     SELECT json_build_object('id', id, 'grade', grade, 'section', section) AS school_class,
@@ -31,7 +34,7 @@ LIST_ATTENDANCE_EXCEPTIONS = """
 
 async def get_dashboard(context: Context) -> Dashboard:
     [row] = await run_sql(context.session, GET_DASHBOARD)
-    return Dashboard(**row.totals, out_of_class=row.students)
+    return Dashboard(**row.totals, out_of_class=row.students, covers=row.covers)
 
 
 async def get_day_attendance(context: Context, day: date) -> DayAttendance:

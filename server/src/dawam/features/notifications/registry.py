@@ -1,10 +1,12 @@
 """Every feature's notification kinds, in alphabetical order of feature."""
 
 from dawam.features.accounts.notifications import ACCOUNT_NOTIFICATIONS
+from dawam.features.covers.notifications import COVER_NOTIFICATIONS
 from dawam.features.notifications.kinds import NotificationKind
 from dawam.features.timetable.notifications import TIMETABLE_NOTIFICATIONS
 
 NOTIFICATION_KINDS: list[NotificationKind] = [
     *ACCOUNT_NOTIFICATIONS,
+    *COVER_NOTIFICATIONS,
     *TIMETABLE_NOTIFICATIONS,
 ]

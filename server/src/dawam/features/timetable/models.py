@@ -36,3 +36,4 @@ class CoverAssignment(SchoolRecord, table=True):
     state: CoverState = Field(
         default=CoverState.OPEN, sa_type=build_enum_type(CoverState, "cover_state")
     )
+    is_co_taught: bool = False

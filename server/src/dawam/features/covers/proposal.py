@@ -1,0 +1,121 @@
+"""The fairness rule, as pure functions.
+
+Every sequence of teachers here is in alphabetical order, which breaks the last tie.
+"""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, replace
+from enum import StrEnum, auto
+from uuid import UUID
+
+
+class ExclusionReason(StrEnum):
+    INACTIVE = auto()
+    EXEMPT = auto()
+    ABSENT = auto()
+    TEACHING = auto()
+    COVERING = auto()
+    AT_LIMIT = auto()
+
+
+@dataclass(frozen=True, slots=True)
+class Teacher:
+    """A teacher on one date. The counts are of that date's week and term."""
+
+    id: UUID
+    full_name: str
+    is_active: bool = True
+    is_exempt: bool = False
+    exempt_reason: str | None = None
+    absent_periods: Sequence[int] = ()
+    teaching_periods: Sequence[int] = ()
+    covering_periods: Sequence[int] = ()
+    week_count: int = 0
+    term_count: int = 0
+
+    def add_cover(self, period_index: int) -> "Teacher":
+        return replace(
+            self,
+            covering_periods=[*self.covering_periods, period_index],
+            week_count=self.week_count + 1,
+            term_count=self.term_count + 1,
+        )
+
+    def remove_cover(self, period_index: int) -> "Teacher":
+        return replace(
+            self,
+            covering_periods=[index for index in self.covering_periods if index != period_index],
+            week_count=self.week_count - 1,
+            term_count=self.term_count - 1,
+        )
+
+
+@dataclass(frozen=True)
+class Slot:
+    cover_id: UUID
+    period_index: int
+
+
+@dataclass(frozen=True)
+class Ranking:
+    """The eligible teachers of one period, fairest choice first, and why the others are not."""
+
+    eligible: list[Teacher]
+    excluded: list[tuple[Teacher, ExclusionReason]]
+
+    @property
+    def best(self) -> Teacher | None:
+        return self.eligible[0] if self.eligible else None
+
+
+def find_exclusion(
+    teacher: Teacher, period_index: int, weekly_limit: int
+) -> ExclusionReason | None:
+    if not teacher.is_active:
+        return ExclusionReason.INACTIVE
+    if teacher.is_exempt:
+        return ExclusionReason.EXEMPT
+    if period_index in teacher.absent_periods:
+        return ExclusionReason.ABSENT
+    if period_index in teacher.teaching_periods:
+        return ExclusionReason.TEACHING
+    if period_index in teacher.covering_periods:
+        return ExclusionReason.COVERING
+    if teacher.week_count >= weekly_limit:
+        return ExclusionReason.AT_LIMIT
+    return None
+
+
+def rank_teachers(teachers: Iterable[Teacher], period_index: int, weekly_limit: int) -> Ranking:
+    ranking = Ranking([], [])
+    for teacher in teachers:
+        if reason := find_exclusion(teacher, period_index, weekly_limit):
+            ranking.excluded.append((teacher, reason))
+        else:
+            ranking.eligible.append(teacher)
+    ranking.eligible.sort(key=lambda teacher: (teacher.term_count, teacher.week_count))
+    return ranking
+
+
+def propose_covers(
+    slots: Sequence[Slot], teachers: Iterable[Teacher], weekly_limit: int
+) -> dict[UUID, Ranking]:
+    """Return each slot's ranking at its turn, by cover id; `best` is the proposed teacher.
+
+    The slot with the fewest eligible teachers goes first, and each proposal counts toward the
+    limit and the ranking of the later ones.
+    """
+    teachers_by_id = {teacher.id: teacher for teacher in teachers}
+    pending_slots = list(slots)
+    rankings: dict[UUID, Ranking] = {}
+    while pending_slots:
+        by_period = {
+            period_index: rank_teachers(teachers_by_id.values(), period_index, weekly_limit)
+            for period_index in {slot.period_index for slot in pending_slots}
+        }
+        slot = min(pending_slots, key=lambda slot: len(by_period[slot.period_index].eligible))
+        pending_slots.remove(slot)
+        ranking = rankings[slot.cover_id] = by_period[slot.period_index]
+        if ranking.best:
+            teachers_by_id[ranking.best.id] = ranking.best.add_cover(slot.period_index)
+    return rankings
