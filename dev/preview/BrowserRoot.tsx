@@ -1,3 +1,5 @@
+import './browser.css';
+
 import { View } from 'react-native';
 
 import { App } from '../../app/src/App';

@@ -36,7 +36,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={4}>
           {title}
         </Text>
         {subtitle ? (
@@ -45,7 +45,7 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
-      {trailing ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
+      {trailing ? <View className="max-w-[50%] items-end">{trailing}</View> : null}
       {hasChevron && <Icon icon={ChevronRight} tone="muted" size={18} mirrored />}
     </>
   );

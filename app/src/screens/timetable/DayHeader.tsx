@@ -13,7 +13,6 @@ export function DayHeader({ date, isToday }: { date: string; isToday: boolean })
         tone={isToday ? 'inverse' : 'muted'}
         align="center"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
         className="pt-0.5"
       >
         {formatWeekday(getWeekday(date), { short: true })}

@@ -19,8 +19,8 @@ interface LessonCellProps {
   onPress: () => void;
 }
 
-const CELL_CLASS_NAME = 'min-h-[68px] flex-1 justify-center rounded-control border-2 px-px';
-const LINE_PROPS = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
+const CELL_CLASS_NAME = 'min-h-[68px] flex-1 justify-center rounded-control border-[1.5px]';
+const LINE_PROPS = { align: 'center', numberOfLines: 1 } as const;
 
 export function EmptyCell() {
   return <View className={`${CELL_CLASS_NAME} border-transparent bg-foreground/[0.03]`} />;

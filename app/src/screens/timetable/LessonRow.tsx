@@ -25,7 +25,7 @@ export function PeriodLabel({ index, startsAt }: { index: number; startsAt: stri
       <Text variant="label" weight="bold" align="center">
         {index}
       </Text>
-      <Text variant="caption" tone="muted" align="center" maxFontSizeMultiplier={1}>
+      <Text variant="micro" tone="muted" align="center">
         {formatTime(startsAt)}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { SelectSheet, Text } from '../../components';
 import type { Lesson, Timetable } from '../../hooks/timetable';
@@ -20,14 +20,24 @@ interface WeekGridProps {
   staffId?: string;
 }
 
+// Widths at a font scale of 1. The grid scrolls sideways rather than cut its labels.
+const PERIOD_COLUMN_WIDTH = 40;
+const MIN_DAY_COLUMN_WIDTH = 59;
+const GRID_MARGIN = 12;
+
 export function WeekGrid({ week: { days, lessons }, staffId }: WeekGridProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime, formatShortClass } = useFormat();
   const { formatTitle } = useLessonLabels(staffId);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const now = useNow();
   const today = useToday();
   const [jointLessons, setJointLessons] = useState<Lesson[]>([]);
+
+  const periodColumnStyle = { width: PERIOD_COLUMN_WIDTH * fontScale };
+  const minGridWidth = (PERIOD_COLUMN_WIDTH + MIN_DAY_COLUMN_WIDTH * days.length) * fontScale;
+  const gridWidth = Math.max(minGridWidth, windowWidth - 2 * GRID_MARGIN);
 
   const getCategory = (lesson: Lesson) =>
     staffId ? formatShortClass(lesson.school_class) : lesson.subject;
@@ -55,39 +65,41 @@ export function WeekGrid({ week: { days, lessons }, staffId }: WeekGridProps) {
   }
 
   return (
-    <View className="-mx-1 gap-1">
-      <View className="flex-row gap-1">
-        <View className="w-9" />
-        {days.map(({ date }) => (
-          <DayHeader key={date} date={date} isToday={date === today} />
-        ))}
-      </View>
-      {listPeriodRows(days, today).map(({ index, startsAt, recessStartsAt }) => (
-        <Fragment key={index}>
-          <View className="flex-row gap-1">
-            <View className="w-9 justify-center">
-              <PeriodLabel index={index} startsAt={startsAt} />
+    <ScrollView horizontal className="-mx-4 -mb-2 grow-0">
+      <View className="gap-1" style={{ width: gridWidth, marginHorizontal: GRID_MARGIN }}>
+        <View className="flex-row gap-1">
+          <View style={periodColumnStyle} />
+          {days.map(({ date }) => (
+            <DayHeader key={date} date={date} isToday={date === today} />
+          ))}
+        </View>
+        {listPeriodRows(days, today).map(({ index, startsAt, recessStartsAt }) => (
+          <Fragment key={index}>
+            <View className="flex-row gap-1">
+              <View className="justify-center" style={periodColumnStyle}>
+                <PeriodLabel index={index} startsAt={startsAt} />
+              </View>
+              {days.map(({ date }) => renderCell(date, index))}
             </View>
-            {days.map(({ date }) => renderCell(date, index))}
-          </View>
-          {recessStartsAt && (
-            <Text variant="micro" tone="muted" align="center">
-              {t('timetable.recess', { time: formatTime(recessStartsAt) })}
-            </Text>
-          )}
-        </Fragment>
-      ))}
-      <SelectSheet
-        isOpen={jointLessons.length > 0}
-        onClose={() => setJointLessons([])}
-        title={t('common.labels.class')}
-        options={jointLessons.map((lesson) => ({
-          value: lesson.sheet_id,
-          label: formatTitle(lesson),
-        }))}
-        value={null}
-        onChange={openSheet}
-      />
-    </View>
+            {recessStartsAt && (
+              <Text variant="micro" tone="muted" align="center">
+                {t('timetable.recess', { time: formatTime(recessStartsAt) })}
+              </Text>
+            )}
+          </Fragment>
+        ))}
+        <SelectSheet
+          isOpen={jointLessons.length > 0}
+          onClose={() => setJointLessons([])}
+          title={t('common.labels.class')}
+          options={jointLessons.map((lesson) => ({
+            value: lesson.sheet_id,
+            label: formatTitle(lesson),
+          }))}
+          value={null}
+          onChange={openSheet}
+        />
+      </View>
+    </ScrollView>
   );
 }
