@@ -38,6 +38,8 @@ def add_logins(session: Session, environment: Environment, staff: dict[str, Staf
         member = staff[account["key"]]
         detail = session.get_one(StaffDetail, member.id)
         detail.email = account["email"]
+        # Changing an email revokes the password, so it is stored first.
+        session.flush()
         credential = Credential(
             school_id=member.school_id,
             staff_id=member.id,
