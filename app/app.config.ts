@@ -22,6 +22,9 @@ const config: ExpoConfig = {
     // The query cache holds student data, which must not be copied to a cloud backup.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: gradientStart },
+    // Push on Android needs the file of the operator's Firebase project.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
@@ -31,6 +34,10 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: gradientStart, defaultChannel: 'alerts' },
+    ],
     'expo-secure-store',
     [
       'expo-splash-screen',

@@ -5,6 +5,7 @@ import { datePicker } from './datePicker';
 import { haptics } from './haptics';
 import { layoutDirection } from './layoutDirection';
 import { network } from './network';
+import { notifications } from './notifications';
 import { printer } from './printer';
 import { secureStorage } from './secureStorage';
 
@@ -16,6 +17,7 @@ export function createBrowserAdapters(): DeviceAdapters {
     haptics,
     layoutDirection,
     network,
+    notifications,
     printer,
     secureStorage,
   };

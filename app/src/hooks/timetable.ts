@@ -15,7 +15,7 @@ export interface TimetableOwner {
   teacher_id?: string;
 }
 
-const LOADED_DAY_COUNT = 14;
+export const LOADED_DAY_COUNT = 14;
 
 function createTimetableQuery(weekStart: string, owner: TimetableOwner) {
   const query = { ...owner, from: weekStart, to: addDays(weekStart, LOADED_DAY_COUNT - 1) };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -21,6 +21,11 @@ export function AppProviders({
 }: AppConfiguration & { children: ReactNode }) {
   const isReady = useStartup(adapters, apiUrl);
   const sessionId = useSessionStore((state) => state.session?.id);
+
+  useEffect(() => {
+    // However the session ended, the next user must get none of its reminders or pushes.
+    if (isReady && !sessionId) void adapters.notifications.reset();
+  }, [adapters, isReady, sessionId]);
 
   if (!isReady) return null;
   return (

@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '../../src/services/device/adapters';
 import { createFakeClock } from './clock';
 import { fakeDatePicker } from './datePicker';
 import { createFakeNetwork } from './network';
+import { createFakeNotifications } from './notifications';
 import { createFakePrinter } from './printer';
 import { createFakeSecureStorage } from './secureStorage';
 
@@ -13,6 +14,7 @@ export function createFakeAdapters() {
     haptics: { select: jest.fn(), success: jest.fn(), error: jest.fn() },
     layoutDirection: { apply: jest.fn(async () => {}) },
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
     printer: createFakePrinter(),
     secureStorage: createFakeSecureStorage(),
   } satisfies DeviceAdapters;

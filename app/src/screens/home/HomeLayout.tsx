@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Screen } from '../../components';
 import { useProfile } from '../../hooks/profile';
 import { getFirstName, getTimeInZone, isolateText, useFormat, useNow, useToday } from '../../utils';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { PermissionBanner } from '../notifications/PermissionBanner';
+import { ExactAlarmBanner } from '../reminders/ExactAlarmBanner';
 
 interface HomeLayoutProps {
   /** The default is a greeting. */
@@ -29,7 +32,10 @@ export function HomeLayout({ title, detail, children }: HomeLayoutProps) {
       title={title ?? greeting}
       subtitle={formatList([formatFullDate(today), detail])}
       leading={<Avatar name={full_name} size={44} />}
+      actions={<NotificationBell />}
     >
+      <PermissionBanner />
+      <ExactAlarmBanner />
       {children}
     </Screen>
   );

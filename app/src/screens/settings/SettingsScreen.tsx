@@ -7,6 +7,7 @@ import { useProfile } from '../../hooks/profile';
 import { useChangeLanguage } from '../../hooks/useChangeLanguage';
 import { useLanguage } from '../../i18n';
 import { isolateLtr } from '../../utils';
+import { ReminderSettings } from '../reminders/ReminderSettings';
 import { ProfileCard } from './ProfileCard';
 import { SignOutButton } from './SignOutButton';
 
@@ -22,6 +23,7 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')} subtitle={isolateLtr(email)}>
       <ScrollBody>
         <ProfileCard />
+        <ReminderSettings />
 
         <SectionHeader title={t('settings.language')} />
         <SegmentedControl

@@ -4,6 +4,7 @@ import { datePicker } from './datePicker';
 import { haptics } from './haptics';
 import { layoutDirection } from './layoutDirection';
 import { network } from './network';
+import { notifications } from './notifications';
 import { printer } from './printer';
 import { secureStorage } from './secureStorage';
 
@@ -15,6 +16,7 @@ export function createDeviceAdapters() {
     haptics,
     layoutDirection,
     network,
+    notifications,
     printer,
     secureStorage,
   };

@@ -1,0 +1,23 @@
+export const notifications = {
+  title: 'الإشعارات',
+  channelName: 'حصص الانتظار ومستجدات المدرسة',
+  unread: 'غير مقروء',
+  unreadCount_zero: 'لا إشعارات جديدة',
+  unreadCount_one: 'إشعار جديد',
+  unreadCount_two: 'إشعاران جديدان',
+  unreadCount_few: '{{count}} إشعارات جديدة',
+  unreadCount_many: '{{count}} إشعارًا جديدًا',
+  unreadCount_other: '{{count}} إشعار جديد',
+  markAllRead: 'تحديد الكل كمقروء',
+  emptyTitle: 'لا إشعارات بعد',
+  emptyMessage: 'تصلك هنا حصص الانتظار وتغييرات الجدول وكل ما يحتاج إلى متابعتك.',
+  deniedTitle: 'الإشعارات متوقفة',
+  deniedMessage: 'لن ترى المستجدات إلا عند فتح التطبيق.',
+  allow: 'تفعيل',
+  unknownTitle: 'إشعار جديد',
+  unknownBody: 'حدّث التطبيق لقراءته.',
+  timetableChanged: {
+    title: 'تغيّر جدولك',
+    body: 'يسري التغيير من {{date}}.',
+  },
+};

@@ -1,0 +1,22 @@
+export const reminders = {
+  title: 'تذكيرات الحصص',
+  start: 'تبدأ {{period}} الساعة {{time}}',
+  enable: 'ذكّرني قبل كل حصة',
+  enableHint: 'حتى والتطبيق مغلق أو دون اتصال',
+  leadTime: 'وقت التذكير',
+  minutesBefore_zero: 'عند بدء الحصة',
+  minutesBefore_one: 'قبل الحصة بدقيقة',
+  minutesBefore_two: 'قبل الحصة بدقيقتين',
+  minutesBefore_few: 'قبل الحصة بـ{{count}} دقائق',
+  minutesBefore_many: 'قبل الحصة بـ{{count}} دقيقة',
+  minutesBefore_other: 'قبل الحصة بـ{{count}} دقيقة',
+  deniedTitle: 'التذكيرات متوقفة',
+  deniedMessage: 'فعّل الإشعارات لتصلك تنبيهات الحصص والانتظار.',
+  scheduleFailed: 'تعذّر ضبط تذكيرات الحصص. افتح التطبيق من جديد للمحاولة.',
+  exactAlarms: {
+    title: 'ليصلك التذكير في وقته',
+    message: 'قد يؤخّره أندرويد ما لم تسمح بالمنبّهات.',
+    steps: 'في الشاشة التالية فعّل «السماح بضبط المنبّهات والتذكيرات»، ثم ارجع إلى التطبيق.',
+    setUp: 'ضبط',
+  },
+};
