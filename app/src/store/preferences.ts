@@ -7,12 +7,26 @@ interface Preferences {
   language: 'ar' | 'en';
   /** Server time minus phone time, measured by the last `GET /me`. */
   clockOffsetMs: number;
+  areRemindersEnabled: boolean;
+  reminderLeadMinutes: number;
+  hasRequestedNotifications: boolean;
+  hasSeenExactAlarmGuide: boolean;
 }
 
 export const usePreferencesStore = create<Preferences>()(
-  persist((): Preferences => ({ language: 'ar', clockOffsetMs: 0 }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): Preferences => ({
+      language: 'ar',
+      clockOffsetMs: 0,
+      areRemindersEnabled: true,
+      reminderLeadMinutes: 5,
+      hasRequestedNotifications: false,
+      hasSeenExactAlarmGuide: false,
+    }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 );

@@ -31,8 +31,8 @@ export function ReminderSettings() {
       <ListCard>
         <SwitchRow
           leading={<Avatar icon={BellRing} />}
-          label={t('reminders.enable')}
-          description={t('reminders.enableHint')}
+          title={t('reminders.enable')}
+          subtitle={t('reminders.enableHint')}
           value={isEnabled}
           onChange={(areRemindersEnabled) => usePreferencesStore.setState({ areRemindersEnabled })}
         />

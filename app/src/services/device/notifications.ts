@@ -123,7 +123,8 @@ export const notifications: NotificationCenter = {
     if (isRunningInExpoGo()) return () => undefined;
     let lastToken: string | undefined;
     function reportToken({ type, data }: Notifications.DevicePushToken) {
-      if (data !== lastToken && type !== 'web') listener({ platform: type, token: data });
+      const platform = type === 'ios' ? 'ios' : 'android';
+      if (data !== lastToken) listener({ platform, token: data });
       lastToken = data;
     }
     const subscription = Notifications.addPushTokenListener(reportToken);
