@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '../../app/src/services/device/adapters';
 import { clock } from '../../app/src/services/device/clock';
 import { clipboard } from './clipboard';
 import { datePicker } from './datePicker';
+import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { layoutDirection } from './layoutDirection';
 import { network } from './network';
@@ -14,6 +15,7 @@ export function createBrowserAdapters(): DeviceAdapters {
     clipboard,
     clock,
     datePicker,
+    filePicker,
     haptics,
     layoutDirection,
     network,

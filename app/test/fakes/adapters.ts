@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../../src/services/device/adapters';
+import type { PickedFile } from '../../src/services/device/filePicker';
 import { createFakeClock } from './clock';
 import { fakeDatePicker } from './datePicker';
 import { createFakeNetwork } from './network';
@@ -11,6 +12,7 @@ export function createFakeAdapters() {
     clipboard: { copyText: jest.fn(async (_text: string) => {}) },
     clock: createFakeClock(),
     datePicker: fakeDatePicker,
+    filePicker: { pickFile: jest.fn(async (): Promise<PickedFile | null> => null) },
     haptics: { select: jest.fn(), success: jest.fn(), error: jest.fn() },
     layoutDirection: { apply: jest.fn(async () => {}) },
     network: createFakeNetwork(),

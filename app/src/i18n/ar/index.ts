@@ -8,6 +8,7 @@ export { common } from './common';
 export { covers } from './covers';
 export { dashboard } from './dashboard';
 export { home } from './home';
+export { imports } from './imports';
 export { media } from './media';
 export { navigation } from './navigation';
 export { notifications } from './notifications';

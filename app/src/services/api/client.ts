@@ -23,9 +23,11 @@ function createFormData(fields: object): FormData {
 function request<Body>(
   config: AxiosRequestConfig,
   pathTemplate: string,
-  { path, query, header, body, form, signal, timeoutMs, accessToken }: RequestOptions = {},
+  options: RequestOptions = {},
 ): Promise<Body> {
-  const requestConfig = {
+  const { path, query, header, body, form, signal, timeoutMs, accessToken, onUploadProgress } =
+    options;
+  const requestConfig: AxiosRequestConfig = {
     ...config,
     url: pathTemplate.replace(/{(\w+)}/g, (_, name) => encodeURIComponent(String(path?.[name]))),
     params: query,
@@ -33,6 +35,7 @@ function request<Body>(
     data: form ? createFormData(form) : body,
     signal,
     timeout: timeoutMs,
+    onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
   };
   return accessToken === undefined
     ? sendSessionRequest(requestConfig)

@@ -16,6 +16,8 @@ export interface RequestSettings {
   signal?: AbortSignal;
   /** Replaces the 15-second default, for uploads and imports. */
   timeoutMs?: number;
+  /** Receives the share of the request body that has been sent, from 0 to 1. */
+  onUploadProgress?: (progress: number) => void;
   /** Replaces the session's token and disables the refresh; `null` sends no token. */
   accessToken?: string | null;
 }

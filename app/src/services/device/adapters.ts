@@ -1,6 +1,7 @@
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { datePicker } from './datePicker';
+import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { layoutDirection } from './layoutDirection';
 import { network } from './network';
@@ -13,6 +14,7 @@ export function createDeviceAdapters() {
     clipboard,
     clock,
     datePicker,
+    filePicker,
     haptics,
     layoutDirection,
     network,
