@@ -35,6 +35,7 @@ export {
   PasswordField,
   TextField,
 } from './form/TextField';
+export { ToggleChipsField } from './form/ToggleChipsField';
 export { useDiscardGuard } from './form/useDiscardGuard';
 export { useZodForm } from './form/useZodForm';
 export { Card } from './layout/Card';

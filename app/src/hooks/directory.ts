@@ -5,7 +5,7 @@ import { fetchAllPages } from '../services/api/fetchAllPages';
 import type { Schemas } from '../services/api/types';
 import { useFormat } from '../utils';
 
-const classesQuery = queryOptions({
+export const classesQuery = queryOptions({
   queryKey: ['classes', 'all'],
   queryFn: ({ signal }) => fetchAllPages((query) => api.get('/classes', { query, signal })),
 });

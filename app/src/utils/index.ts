@@ -2,7 +2,7 @@ export * from './clock';
 export * from './dates';
 export * from './fieldRules';
 export * from './hijri';
-export type { ClassIdentity } from './labelFormatter';
+export { ARABIC_SECTIONS, type ClassIdentity } from './labelFormatter';
 export * from './text';
 export * from './useDebouncedValue';
 export * from './useFormat';

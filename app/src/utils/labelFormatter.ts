@@ -7,7 +7,7 @@ export interface ClassIdentity {
 }
 
 // Arabic sections are lettered in abjad order, which maps onto A, B, C.
-const ARABIC_SECTIONS = ['أ', 'ب', 'ج', 'د', 'هـ', 'و', 'ز', 'ح', 'ط', 'ي'];
+export const ARABIC_SECTIONS = ['أ', 'ب', 'ج', 'د', 'هـ', 'و', 'ز', 'ح', 'ط', 'ي'];
 const LATIN_SECTIONS = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'I', 'J'];
 const STARTS_WITH_OTHER_SCRIPT = { ar: /^[a-z]/i, en: /^[\u0621-\u064a]/ };
 
@@ -74,6 +74,7 @@ export function createLabelFormatter(language: Language) {
 
   return {
     formatGrade,
+    formatSection,
     formatClass,
     formatShortClass,
     formatPeriodOrdinal,

@@ -4,6 +4,10 @@ import { Text } from '../content/Text';
 import type { OptionValue, SingleChoiceProps } from './option';
 import { RadioButton } from './RadioButton';
 
+export function getChipClassName(isSelected: boolean): string {
+  return `min-h-11 min-w-11 items-center justify-center rounded-full border px-4 ${isSelected ? 'border-accent bg-accent' : 'border-line bg-card'}`;
+}
+
 /** A horizontally scrolling single choice that extends to the screen's edges. */
 export function FilterChips<Value extends OptionValue>({
   options,
@@ -27,7 +31,7 @@ export function FilterChips<Value extends OptionValue>({
             option={option}
             isSelected={isSelected}
             onSelect={onChange}
-            className={`min-h-11 justify-center rounded-full border px-4 ${isSelected ? 'border-accent bg-accent' : 'border-line bg-card'}`}
+            className={getChipClassName(isSelected)}
           >
             <Text variant="caption" weight="semibold" tone={isSelected ? 'inverse' : 'foreground'}>
               {option.label}

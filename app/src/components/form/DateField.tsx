@@ -18,6 +18,7 @@ function DateTimeField<Values extends FieldValues>({
   const { DatePicker } = usePlatform();
   const { getNow, timeZone } = useSchoolClock();
   const { formatFullDate, formatTime } = useFormat();
+  const currentYear = getDateInZone(getNow(), timeZone).slice(0, 4);
 
   function getInitialValue(): string {
     const current = (mode === 'date' ? getDateInZone : getTimeInZone)(getNow(), timeZone);
@@ -31,7 +32,10 @@ function DateTimeField<Values extends FieldValues>({
       {...props}
       emptyValue=""
       formatValue={(value) =>
-        value && (mode === 'date' ? formatFullDate(value) : formatTime(value))
+        value &&
+        (mode === 'date'
+          ? formatFullDate(value, { withYear: !value.startsWith(currentYear) })
+          : formatTime(value))
       }
       renderPicker={({ value, onChange, onClose }) => (
         <DatePicker

@@ -20,6 +20,7 @@ interface Deletion {
   title: string;
   message?: string;
   label?: string;
+  successMessage?: string;
   onDelete: () => Promise<unknown>;
 }
 
@@ -102,11 +103,12 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     title,
     message = t('common.form.deleteMessage'),
     label = t('common.actions.delete'),
+    successMessage: deletedMessage = t('common.form.deleted'),
     onDelete,
   }: Deletion) {
     if (!(await confirm({ title, message, confirmLabel: label, isDestructive: true }))) return;
     setIsDeleting(true);
-    await runRequest(onDelete, t('common.form.deleted'), goBack);
+    await runRequest(onDelete, deletedMessage, goBack);
     setIsDeleting(false);
   }
 

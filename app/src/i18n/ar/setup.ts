@@ -6,7 +6,6 @@ export const setup = {
   completeMessage: 'ارجع إلى أي خطوة متى احتجت إلى تعديلها.',
   continue: 'تابع: {{step}}',
   done: 'مكتملة',
-  import: 'استيراد',
   importStep: 'استيراد {{step}}',
   notPermitted: 'يكملها مدير المدرسة أو الوكيل المختص',
   steps: {

@@ -6,7 +6,6 @@ export const setup = {
   completeMessage: 'Come back to any step when something changes.',
   continue: 'Continue: {{step}}',
   done: 'Done',
-  import: 'Import',
   importStep: 'Import {{step}}',
   notPermitted: 'For the principal or the deputy in charge',
   steps: {

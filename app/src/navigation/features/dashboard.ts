@@ -1,9 +1,9 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 
-import { DashboardScreen } from '../../screens/dashboard/DashboardScreen';
 import { DayAttendanceScreen } from '../../screens/dashboard/DayAttendanceScreen';
 import { DueSheetsScreen } from '../../screens/dashboard/DueSheetsScreen';
 import { OutOfClassScreen } from '../../screens/dashboard/OutOfClassScreen';
+import { LeaderHomeScreen } from '../../screens/setup/LeaderHomeScreen';
 import { requireAny, type Feature } from '../feature';
 
 declare module '../routes' {
@@ -17,7 +17,7 @@ declare module '../routes' {
 
 export const dashboardFeature: Feature = {
   screens: {
-    Dashboard: DashboardScreen,
+    Dashboard: LeaderHomeScreen,
     DayAttendance: DayAttendanceScreen,
     DueSheets: DueSheetsScreen,
     OutOfClass: OutOfClassScreen,

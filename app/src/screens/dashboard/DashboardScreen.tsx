@@ -1,4 +1,3 @@
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { useFormat, useToday } from '../../utils';
 import { HomeLayout } from '../home/HomeLayout';
 import { QuickActions } from '../home/QuickActions';
 import { AttendanceCard } from './AttendanceCard';
+import { NoSchoolBanner } from './NoSchoolBanner';
 import { OutOfClassSection } from './OutOfClassSection';
 import { OutOfClassTile } from './OutOfClassTile';
 import { SheetsChartCard } from './SheetsChartCard';
@@ -45,13 +45,7 @@ export function DashboardScreen() {
                 message={t('dashboard.outdated', { date: formatFullDate(dashboard.date) })}
               />
             )}
-            {!dashboard.is_school_day && (
-              <Banner
-                icon={CalendarOff}
-                title={dashboard.holiday_name ?? t('dashboard.noSchoolTitle')}
-                message={t('dashboard.noSchoolMessage')}
-              />
-            )}
+            {!dashboard.is_school_day && <NoSchoolBanner holidayName={dashboard.holiday_name} />}
             <AttendanceCard dashboard={dashboard} />
             <View className="flex-row gap-3">
               <SheetsTile dashboard={dashboard} />

@@ -13,11 +13,12 @@ interface HomeLayoutProps {
   title?: string;
   /** Follows today's date in the subtitle. */
   detail?: string;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every role's first screen. */
-export function HomeLayout({ title, detail, children }: HomeLayoutProps) {
+export function HomeLayout({ title, detail, footer, children }: HomeLayoutProps) {
   const { t } = useTranslation();
   const { formatFullDate, formatList } = useFormat();
   const { full_name, school } = useProfile();
@@ -32,6 +33,7 @@ export function HomeLayout({ title, detail, children }: HomeLayoutProps) {
       title={title ?? greeting}
       subtitle={formatList([formatFullDate(today), detail])}
       leading={<Avatar name={full_name} size={44} />}
+      footer={footer}
       actions={<NotificationBell />}
     >
       <PermissionBanner />

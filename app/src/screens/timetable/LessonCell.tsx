@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Text, Touchable } from '../../components';
 import type { Lesson } from '../../hooks/timetable';
-import { applyAlpha, colors, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { getFirstName, getWeekday, useFormat } from '../../utils';
+import { GridCell } from './GridCell';
 import { hasEnded, hasStarted, isCoveredBy, isMissedBy } from './lessons';
 import { useLessonLabels } from './useLessonLabels';
 
@@ -17,13 +16,6 @@ interface LessonCellProps {
   color: string;
   now: Date;
   onPress: () => void;
-}
-
-const CELL_CLASS_NAME = 'min-h-[68px] flex-1 justify-center rounded-control border-[1.5px]';
-const LINE_PROPS = { align: 'center', numberOfLines: 1 } as const;
-
-export function EmptyCell() {
-  return <View className={`${CELL_CLASS_NAME} border-transparent bg-foreground/[0.03]`} />;
 }
 
 export function LessonCell({
@@ -42,14 +34,12 @@ export function LessonCell({
   const isClassView = staffId === undefined;
   const isCover = isClassView ? lesson.cover !== null : isCoveredBy(lesson, staffId);
   const isCurrent = hasStarted(lesson, now) && !hasEnded(lesson, now);
-  const cellColor = isCover ? colors.warning : color;
-  const restingBorderColor = isCover ? colors.warning : colors.transparent;
   const classLabel = formatShortClass(lesson.school_class) + (otherClassCount > 0 ? ' +' : '');
   const teacherName = getFirstName((lesson.cover?.teacher ?? lesson.teacher).full_name);
 
   return (
-    <Touchable
-      aria-label={formatList([
+    <GridCell
+      label={formatList([
         formatWeekday(getWeekday(lesson.date)),
         formatPeriod(lesson.period_index),
         formatTitle(lesson),
@@ -57,30 +47,17 @@ export function LessonCell({
         formatRoom(lesson),
       ])}
       onPress={onPress}
-      className={CELL_CLASS_NAME}
-      style={{
-        backgroundColor: applyAlpha(cellColor, 0.14),
-        borderColor: isCurrent ? accent : restingBorderColor,
-        borderStyle: isCover ? 'dashed' : 'solid',
-      }}
-    >
-      <Text
-        {...LINE_PROPS}
-        variant={isClassView ? 'micro' : 'label'}
-        weight="bold"
-        numberOfLines={isClassView ? 2 : 1}
-        style={{ color: cellColor }}
-      >
-        {isClassView ? lesson.subject : classLabel}
-      </Text>
-      <Text {...LINE_PROPS} variant="micro">
-        {isClassView ? teacherName : formatSubject(lesson)}
-      </Text>
-      <Text {...LINE_PROPS} variant="micro" tone="muted">
-        {isMissedBy(lesson, staffId)
+      title={isClassView ? lesson.subject : classLabel}
+      isTitleLong={isClassView}
+      subtitle={isClassView ? teacherName : formatSubject(lesson)}
+      note={
+        isMissedBy(lesson, staffId)
           ? t('common.attendance.absent')
-          : formatRoom(lesson, { short: true })}
-      </Text>
-    </Touchable>
+          : formatRoom(lesson, { short: true })
+      }
+      color={color}
+      isFlagged={isCover}
+      borderColor={isCurrent ? accent : undefined}
+    />
   );
 }

@@ -17,7 +17,7 @@ interface LessonRowProps {
   action?: ReactNode;
 }
 
-export function PeriodLabel({ index, startsAt }: { index: number; startsAt: string }) {
+export function PeriodLabel({ index, startsAt }: { index: number; startsAt?: string }) {
   const { formatTime } = useFormat();
 
   return (
@@ -26,7 +26,7 @@ export function PeriodLabel({ index, startsAt }: { index: number; startsAt: stri
         {index}
       </Text>
       <Text variant="micro" tone="muted" align="center">
-        {formatTime(startsAt)}
+        {startsAt && formatTime(startsAt)}
       </Text>
     </View>
   );

@@ -1,15 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  PickerButton,
-  QueryView,
-  SelectSheet,
-  type Option,
-  type QueryState,
-} from '../../components';
+import { QueryView, type Option, type QueryState } from '../../components';
 import { useClassOptions, useColleagueOptions } from '../../hooks/directory';
 import type { TimetableOwner } from '../../hooks/timetable';
+import { OwnerPicker } from './OwnerPicker';
 import { WeekSkeleton, WeekView } from './WeekView';
 
 interface OwnerWeekViewProps {
@@ -30,7 +25,6 @@ function OwnerWeekView({
 }: OwnerWeekViewProps) {
   const { t } = useTranslation();
   const [ownerId, setOwnerId] = useState<string>();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <QueryView
@@ -43,20 +37,13 @@ function OwnerWeekView({
         const owner = options.find(({ value }) => value === ownerId) ?? options[0];
         return (
           <>
-            <PickerButton
+            <OwnerPicker
               label={label}
-              valueText={owner?.label}
-              onPress={() => setIsPickerOpen(true)}
-            />
-            <WeekView weekStart={weekStart} owner={{ [ownerField]: owner?.value }} />
-            <SelectSheet
-              isOpen={isPickerOpen}
-              onClose={() => setIsPickerOpen(false)}
-              title={label}
               options={options}
               value={owner?.value}
               onChange={setOwnerId}
             />
+            <WeekView weekStart={weekStart} owner={{ [ownerField]: owner?.value }} />
           </>
         );
       }}

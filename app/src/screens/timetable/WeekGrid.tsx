@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { SelectSheet, Text } from '../../components';
+import { SelectSheet } from '../../components';
 import type { Lesson, Timetable } from '../../hooks/timetable';
 import { getCategoryColor } from '../../theme';
 import { useFormat, useNow, useToday } from '../../utils';
 import { DayHeader } from './DayHeader';
-import { EmptyCell, LessonCell } from './LessonCell';
-import { PeriodLabel } from './LessonRow';
+import { EmptyCell } from './GridCell';
+import { LessonCell } from './LessonCell';
 import { deduplicateBySheet } from './lessons';
+import { PeriodGrid } from './PeriodGrid';
 import { useLessonLabels } from './useLessonLabels';
 import { listPeriodRows, listSlotLessons } from './week';
 
@@ -20,24 +20,14 @@ interface WeekGridProps {
   staffId?: string;
 }
 
-// Widths at a font scale of 1. The grid scrolls sideways rather than cut its labels.
-const PERIOD_COLUMN_WIDTH = 40;
-const MIN_DAY_COLUMN_WIDTH = 59;
-const GRID_MARGIN = 12;
-
 export function WeekGrid({ week: { days, lessons }, staffId }: WeekGridProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTime, formatShortClass } = useFormat();
+  const { formatShortClass } = useFormat();
   const { formatTitle } = useLessonLabels(staffId);
-  const { width: windowWidth, fontScale } = useWindowDimensions();
   const now = useNow();
   const today = useToday();
   const [jointLessons, setJointLessons] = useState<Lesson[]>([]);
-
-  const periodColumnStyle = { width: PERIOD_COLUMN_WIDTH * fontScale };
-  const minGridWidth = (PERIOD_COLUMN_WIDTH + MIN_DAY_COLUMN_WIDTH * days.length) * fontScale;
-  const gridWidth = Math.max(minGridWidth, windowWidth - 2 * GRID_MARGIN);
 
   const getCategory = (lesson: Lesson) =>
     staffId ? formatShortClass(lesson.school_class) : lesson.subject;
@@ -47,11 +37,10 @@ export function WeekGrid({ week: { days, lessons }, staffId }: WeekGridProps) {
   function renderCell(date: string, periodIndex: number) {
     const slotLessons = deduplicateBySheet(listSlotLessons(lessons, date, periodIndex));
     const [lesson, ...otherLessons] = slotLessons;
-    if (!lesson) return <EmptyCell key={date} />;
+    if (!lesson) return <EmptyCell />;
 
     return (
       <LessonCell
-        key={date}
         lesson={lesson}
         otherClassCount={otherLessons.length}
         staffId={staffId}
@@ -65,41 +54,24 @@ export function WeekGrid({ week: { days, lessons }, staffId }: WeekGridProps) {
   }
 
   return (
-    <ScrollView horizontal className="-mx-4 -mb-2 grow-0">
-      <View className="gap-1" style={{ width: gridWidth, marginHorizontal: GRID_MARGIN }}>
-        <View className="flex-row gap-1">
-          <View style={periodColumnStyle} />
-          {days.map(({ date }) => (
-            <DayHeader key={date} date={date} isToday={date === today} />
-          ))}
-        </View>
-        {listPeriodRows(days, today).map(({ index, startsAt, recessStartsAt }) => (
-          <Fragment key={index}>
-            <View className="flex-row gap-1">
-              <View className="justify-center" style={periodColumnStyle}>
-                <PeriodLabel index={index} startsAt={startsAt} />
-              </View>
-              {days.map(({ date }) => renderCell(date, index))}
-            </View>
-            {recessStartsAt && (
-              <Text variant="micro" tone="muted" align="center">
-                {t('timetable.recess', { time: formatTime(recessStartsAt) })}
-              </Text>
-            )}
-          </Fragment>
-        ))}
-        <SelectSheet
-          isOpen={jointLessons.length > 0}
-          onClose={() => setJointLessons([])}
-          title={t('common.labels.class')}
-          options={jointLessons.map((lesson) => ({
-            value: lesson.sheet_id,
-            label: formatTitle(lesson),
-          }))}
-          value={null}
-          onChange={openSheet}
-        />
-      </View>
-    </ScrollView>
+    <>
+      <PeriodGrid
+        days={days.map(({ date }) => date)}
+        rows={listPeriodRows(days, today)}
+        renderHeader={(date) => <DayHeader date={date} isToday={date === today} />}
+        renderCell={renderCell}
+      />
+      <SelectSheet
+        isOpen={jointLessons.length > 0}
+        onClose={() => setJointLessons([])}
+        title={t('common.labels.class')}
+        options={jointLessons.map((lesson) => ({
+          value: lesson.sheet_id,
+          label: formatTitle(lesson),
+        }))}
+        value={null}
+        onChange={openSheet}
+      />
+    </>
   );
 }

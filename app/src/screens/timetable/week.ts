@@ -3,7 +3,8 @@ import { addDays, getWeekday, getWeekStart } from '../../utils';
 
 export interface PeriodRow {
   index: number;
-  startsAt: string;
+  /** Undefined for a period that has lessons but no bell. */
+  startsAt?: string;
   /** Set when a recess follows this period. */
   recessStartsAt?: string;
 }

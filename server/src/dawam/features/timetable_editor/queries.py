@@ -30,6 +30,9 @@ GET_WEEK = """
             SELECT json_agg(staff_member ORDER BY full_name) FROM staff_member
             WHERE active OR id IN (SELECT teacher_id FROM week_lesson)
         ),
-        'lessons', (SELECT coalesce(json_agg(week_lesson), '[]') FROM week_lesson)
+        'lessons', (
+            SELECT coalesce(json_agg(week_lesson ORDER BY weekday, period_index), '[]')
+            FROM week_lesson
+        )
     ) AS text)
 """
