@@ -4,6 +4,7 @@ export { LineChart } from './charts/LineChart';
 export { Avatar } from './content/Avatar';
 export { Banner } from './content/Banner';
 export { Chip, type ChipProps } from './content/Chip';
+export { CountBadge } from './content/CountBadge';
 export { DetailRow } from './content/DetailRow';
 export { Icon, type IconComponent } from './content/Icon';
 export { ListRow } from './content/ListRow';

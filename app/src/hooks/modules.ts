@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from './profile';
@@ -42,6 +42,8 @@ export interface AppModule {
   group?: (typeof MODULE_GROUPS)[number];
   /** The tab it can fill; `navigation/tabs.ts` lists each role's tabs. */
   tab?: TabSlot;
+  /** Renders a `CountBadge` on the tab's icon. */
+  TabBadge?: ComponentType;
   /** The home screens that offer it; a lower `order` comes first. */
   quickAction?: { homes: HomeSlot[]; order: number; titleKey?: ParseKeys };
 }

@@ -3,7 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useContext } from 'react';
+import { useContext, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar, type IconComponent } from '../components';
@@ -13,8 +13,20 @@ import { signedInScreens } from './registry';
 
 const Tab = createBottomTabNavigator();
 
-function createTabOptions(title: string, Glyph: IconComponent): BottomTabNavigationOptions {
-  return { title, tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} /> };
+function createTabOptions(
+  title: string,
+  Glyph: IconComponent,
+  Badge?: ComponentType,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ color, size }) => (
+      <>
+        <Glyph color={color} size={size} />
+        {Badge && <Badge />}
+      </>
+    ),
+  };
 }
 
 export function MainTabs() {
@@ -23,10 +35,10 @@ export function MainTabs() {
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {tabs.map(({ route, tab, icon }) => {
+      {tabs.map(({ route, tab, icon, TabBadge }) => {
         const component = signedInScreens[route];
         if (!component || !tab) throw new Error(`The tab module ${route} has no screen`);
-        const options = createTabOptions(t(`navigation.tabs.${tab}`), icon);
+        const options = createTabOptions(t(`navigation.tabs.${tab}`), icon, TabBadge);
         return <Tab.Screen key={route} name={route} component={component} options={options} />;
       })}
       <Tab.Screen

@@ -2,7 +2,6 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
 import { colors } from '../../theme';
-import { CountBadge } from '../content/CountBadge';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 
@@ -14,7 +13,7 @@ export function getTabBarClearance(bottomInset: number): number {
   return TAB_BAR_HEIGHT + Math.max(bottomInset, MIN_BOTTOM_OFFSET);
 }
 
-/** Reads each route's `title`, `tabBarIcon` and numeric `tabBarBadge` options. */
+/** Reads each route's `title` and `tabBarIcon` options. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   return (
     <View
@@ -23,7 +22,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       style={{ height: TAB_BAR_HEIGHT, bottom: Math.max(insets.bottom, MIN_BOTTOM_OFFSET) }}
     >
       {state.routes.map((route, index) => {
-        const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
+        const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
         const focused = index === state.index;
 
         function openTab() {
@@ -46,7 +45,6 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           >
             <View aria-hidden>
               {tabBarIcon?.({ focused, color: focused ? colors.inverse : colors.muted, size: 20 })}
-              <CountBadge count={Number(tabBarBadge ?? 0)} />
             </View>
             <Text
               variant="micro"

@@ -1,4 +1,5 @@
 export { authFeature } from './auth';
+export { coversFeature } from './covers';
 export { dashboardFeature } from './dashboard';
 export { importsFeature } from './imports';
 export { notificationsFeature } from './notifications';

@@ -6,12 +6,12 @@ import { useDashboard } from '../../hooks/dashboard';
 import { useProfile } from '../../hooks/profile';
 import { radii } from '../../theme';
 import { useFormat, useToday } from '../../utils';
+import { CoverAlerts, CoversTile } from '../covers/DashboardCovers';
 import { HomeLayout } from '../home/HomeLayout';
 import { QuickActions } from '../home/QuickActions';
 import { AttendanceCard } from './AttendanceCard';
 import { NoSchoolBanner } from './NoSchoolBanner';
 import { OutOfClassSection } from './OutOfClassSection';
-import { OutOfClassTile } from './OutOfClassTile';
 import { SheetsChartCard } from './SheetsChartCard';
 import { SheetsTile } from './SheetsTile';
 
@@ -49,8 +49,9 @@ export function DashboardScreen() {
             <AttendanceCard dashboard={dashboard} />
             <View className="flex-row gap-3">
               <SheetsTile dashboard={dashboard} />
-              <OutOfClassTile students={dashboard.out_of_class} />
+              <CoversTile totals={dashboard.covers} />
             </View>
+            <CoverAlerts totals={dashboard.covers} />
             <QuickActions home="dashboard" />
             <OutOfClassSection students={dashboard.out_of_class} />
             <SheetsChartCard dashboard={dashboard} />

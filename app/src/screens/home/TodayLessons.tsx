@@ -6,7 +6,9 @@ import { Card, EmptyState, ListCard, SectionHeader } from '../../components';
 import { useProfile } from '../../hooks/profile';
 import type { Timetable } from '../../hooks/timetable';
 import { useToday } from '../../utils';
+import { AcknowledgeButton } from '../covers/AcknowledgeButton';
 import { LessonRow } from '../timetable/LessonRow';
+import { findUnacknowledgedCoverId } from '../timetable/lessons';
 import { selectDates } from '../timetable/week';
 
 export function TodayLessons({ timetable, now }: { timetable: Timetable; now: Date }) {
@@ -38,9 +40,18 @@ export function TodayLessons({ timetable, now }: { timetable: Timetable; now: Da
         action={{ label: t('home.week'), onPress: openTimetable }}
       />
       <ListCard>
-        {lessons.map((lesson) => (
-          <LessonRow key={lesson.lesson_id} lesson={lesson} now={now} staffId={staffId} />
-        ))}
+        {lessons.map((lesson) => {
+          const coverId = findUnacknowledgedCoverId(lesson, staffId, now);
+          return (
+            <LessonRow
+              key={lesson.lesson_id}
+              lesson={lesson}
+              now={now}
+              staffId={staffId}
+              action={coverId && <AcknowledgeButton coverId={coverId} isCompact />}
+            />
+          );
+        })}
       </ListCard>
     </>
   );

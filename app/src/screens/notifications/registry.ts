@@ -1,10 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 
+import { coverNotificationKinds } from '../covers/notificationKinds';
 import { timetableNotificationKinds } from '../timetable/notificationKinds';
 import type { NotificationKind } from './notificationKind';
 
 /** Each feature's kinds, under the server's names for them. */
 const KINDS: Record<string, NotificationKind> = {
+  ...coverNotificationKinds,
   ...timetableNotificationKinds,
 };
 

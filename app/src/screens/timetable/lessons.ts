@@ -16,8 +16,19 @@ export function hasStarted(lesson: Lesson, now: Date): boolean {
   return Date.parse(lesson.starts_at) <= now.getTime();
 }
 
-export function hasEnded(lesson: Lesson, now: Date): boolean {
+export function hasEnded(lesson: Pick<Lesson, 'ends_at'>, now: Date): boolean {
   return Date.parse(lesson.ends_at) <= now.getTime();
+}
+
+/** Returns the id of the lesson's cover if `staffId` has yet to acknowledge it. */
+export function findUnacknowledgedCoverId(
+  lesson: Lesson,
+  staffId: string,
+  now: Date,
+): string | undefined {
+  const isPending =
+    isCoveredBy(lesson, staffId) && lesson.cover?.state === 'assigned' && !hasEnded(lesson, now);
+  return isPending ? lesson.cover?.id : undefined;
 }
 
 export function getLessonStatus(lesson: Lesson, now: Date): LessonStatus {

@@ -18,7 +18,7 @@ export function useLessonLabels(staffId?: string) {
   }
 
   /** Prefixes a room number with "Room"; a named room, such as a laboratory, stays as it is. */
-  function formatRoom({ room }: Lesson, { short = false } = {}): string | null {
+  function formatRoom({ room }: Pick<Lesson, 'room'>, { short = false } = {}): string | null {
     if (!room || !/^\d+$/.test(room)) return room;
     return t(short ? 'timetable.shortRoom' : 'common.room', { room });
   }

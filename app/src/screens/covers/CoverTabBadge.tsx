@@ -1,0 +1,17 @@
+import { CountBadge } from '../../components';
+import { useProfile } from '../../hooks/profile';
+import { useTimetable } from '../../hooks/timetable';
+import { getWeekStart, useNow, useToday } from '../../utils';
+import { findUnacknowledgedCoverId } from '../timetable/lessons';
+
+/** Counts from the timetable that Home loads, so it costs no request. */
+export function CoverTabBadge() {
+  const staffId = useProfile().id;
+  const now = useNow();
+  const lessons = useTimetable(getWeekStart(useToday())).data?.lessons ?? [];
+  const coverIds = lessons.flatMap(
+    (lesson) => findUnacknowledgedCoverId(lesson, staffId, now) ?? [],
+  );
+
+  return <CountBadge count={new Set(coverIds).size} />;
+}
