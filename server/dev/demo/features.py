@@ -5,10 +5,12 @@ from collections.abc import Callable
 from sqlmodel import Session
 
 from dev.demo.covers import seed_covers
+from dev.demo.notifications import seed_notifications
 from dev.demo.school import DemoSchool
 from dev.demo.sheets import seed_admin_entries
 
 FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
     seed_admin_entries,
+    seed_notifications,
     seed_covers,
 ]

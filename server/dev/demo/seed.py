@@ -11,11 +11,13 @@ from dawam.core.enums import Role
 from dawam.core.security import encrypt_secret, password_hasher
 from dawam.features.auth.models import Credential
 from dawam.features.calendar.models import Holiday
+from dawam.features.mail.service import save_smtp_relay
 from dawam.features.schools.models import AssignmentKind, School, StaffDetail, StaffMember
 from dawam.features.sheets.models import LessonSheet
 from dev.demo.calendar import add_years
 from dev.demo.features import FEATURE_SEEDERS
 from dev.demo.history import record_history
+from dev.demo.mail import DEMO_RELAY
 from dev.demo.school import DemoSchool, SchoolSize, add_school, add_staff_member, insert_rows
 from dev.environment import Environment
 
@@ -76,6 +78,7 @@ def seed_demo(session: Session, environment: Environment, now: datetime) -> None
         "disabled": disabled,
     }
     add_logins(session, environment, staff)
+    save_smtp_relay(session, environment.settings.encryption_key, demo.school.id, DEMO_RELAY)
     seed_features(session, demo)
 
 

@@ -37,23 +37,10 @@ DECLARE
 BEGIN
   INSERT INTO outbox_job (school_id, kind, payload, requester_id, requester_session_id)
   SELECT school_id, p_kind, p_payload, id, p_session_id FROM internal.caller
-  WHERE p_kind NOT IN ('account_mail', 'mail', 'push')
+  WHERE p_kind NOT IN ('account_mail', 'push')
   RETURNING id INTO job_id;
   IF NOT FOUND THEN PERFORM app.raise_error('forbidden'); END IF;
   RETURN job_id;
-END $$;
-
--- Returns false, and stores nothing, if the school has no relay.
-CREATE FUNCTION app.enqueue_mail(p_school_id uuid, p_encrypted_message text) RETURNS boolean
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  IF app.get_user_id() IS NOT NULL AND p_school_id IS DISTINCT FROM app.get_school_id() THEN
-    PERFORM app.raise_error('forbidden');
-  END IF;
-  INSERT INTO outbox_job (school_id, kind, payload)
-  SELECT school_id, 'mail', jsonb_build_object('encrypted_message', p_encrypted_message)
-  FROM smtp_relay WHERE school_id = p_school_id;
-  RETURN FOUND;
 END $$;
 
 -- The worker ---------------------------------------------------------------------------------

@@ -1,7 +1,6 @@
 """Everything that the worker runs, in alphabetical order."""
 
 from dawam.features.accounts.mail import ACCOUNT_MAIL_JOB
-from dawam.features.mail.delivery import MAIL_JOB
 from dawam.features.media.service import delete_orphan_media
 from dawam.features.notifications.delivery import PUSH_JOB
 from dawam.features.outbox.cleanups import delete_expired_records
@@ -9,7 +8,6 @@ from dawam.features.outbox.jobs import CleanupTask, JobKind
 
 JOB_KINDS: list[JobKind] = [
     ACCOUNT_MAIL_JOB,
-    MAIL_JOB,
     PUSH_JOB,
 ]
 

@@ -16,6 +16,10 @@ export const notifications = {
   allow: 'تفعيل',
   unknownTitle: 'إشعار جديد',
   unknownBody: 'حدّث التطبيق لقراءته.',
+  passwordReset: 'أُعيد تعيين كلمة مرورك',
+  mfaReset: 'أُعيد تعيين التحقق بخطوتين',
+  resetByColleague: 'نفّذ ذلك {{name}}. أبلغ مدير المدرسة إن لم تطلبه.',
+  resetByOperator: 'نفّذ ذلك دعم دوام. تواصل معهم إن لم تطلبه.',
   timetableChanged: {
     title: 'تغيّر جدولك',
     body: 'يسري التغيير من {{date}}.',

@@ -12,6 +12,10 @@ export const notifications = {
   allow: 'Turn on',
   unknownTitle: 'New notification',
   unknownBody: 'Update the app to read it.',
+  passwordReset: 'Your password was reset',
+  mfaReset: 'Your two-step verification was reset',
+  resetByColleague: 'By {{name}}. Tell your principal if you did not ask for this.',
+  resetByOperator: 'By Dawam support. Contact them if you did not ask for this.',
   timetableChanged: {
     title: 'Your timetable changed',
     body: 'The change applies from {{date}}.',

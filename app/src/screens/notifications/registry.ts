@@ -2,11 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 
 import { coverNotificationKinds } from '../covers/notificationKinds';
 import { timetableNotificationKinds } from '../timetable/notificationKinds';
+import { accountNotificationKinds } from './accountKinds';
 import type { NotificationKind } from './notificationKind';
 
 /** Each feature's kinds, under the server's names for them. */
 const KINDS: Record<string, NotificationKind> = {
   ...coverNotificationKinds,
+  ...accountNotificationKinds,
   ...timetableNotificationKinds,
 };
 

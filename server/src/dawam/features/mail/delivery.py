@@ -1,6 +1,6 @@
 from dawam.core.queries import fetch_value
 from dawam.core.security import decrypt_secret
-from dawam.features.outbox.jobs import Job, JobKind, PermanentJobError
+from dawam.features.outbox.jobs import Job, PermanentJobError
 from dawam.gateways.mail import MailMessage, SmtpSettings
 
 
@@ -14,11 +14,3 @@ async def send_mail(job: Job, message: MailMessage) -> None:
         raise PermanentJobError(f"School {job.school_id} no longer has an SMTP relay.")
     relay = SmtpSettings.model_validate_json(decrypt_secret(settings, encrypted_relay))
     await job.resources.gateways.mail.send(relay, message)
-
-
-async def deliver_mail(job: Job) -> None:
-    message_json = decrypt_secret(job.resources.settings, job.payload["encrypted_message"])
-    await send_mail(job, MailMessage.model_validate_json(message_json))
-
-
-MAIL_JOB = JobKind("mail", deliver_mail)
