@@ -1,5 +1,6 @@
 export { academicCalendar } from './academicCalendar';
 export { accounts } from './accounts';
+export { answerSheet } from './answerSheet';
 export { auth } from './auth';
 export { bells } from './bells';
 export { calendarNames } from './calendarNames';
