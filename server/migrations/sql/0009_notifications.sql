@@ -131,21 +131,6 @@ BEGIN
     (excluded.school_id, excluded.staff_id, excluded.session_id, excluded.platform);
 END $$;
 
-CREATE FUNCTION internal.delete_device_tokens() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  IF TG_TABLE_NAME = 'school' THEN
-    DELETE FROM device_token WHERE school_id = NEW.id;
-  ELSE
-    DELETE FROM device_token WHERE staff_id = NEW.id;
-  END IF;
-  RETURN NULL;
-END $$;
-CREATE TRIGGER delete_device_tokens AFTER UPDATE OF active ON staff_member
-  FOR EACH ROW WHEN (NOT NEW.active) EXECUTE FUNCTION internal.delete_device_tokens();
-CREATE TRIGGER delete_device_tokens AFTER UPDATE OF subscription_active ON school
-  FOR EACH ROW WHEN (NOT NEW.subscription_active) EXECUTE FUNCTION internal.delete_device_tokens();
-
 -- No row if the session ended or lost its token after the push was queued.
 CREATE FUNCTION app.get_push(p_notification_id uuid, p_session_id uuid)
 RETURNS TABLE (

@@ -28,17 +28,17 @@ DRAIN_TIMEOUT_SECONDS = 3600
 logger = structlog.get_logger()
 
 
-async def drain_outbox(arq_context: dict[str, Any]) -> None:
+async def drain_outbox(ctx: dict[str, Any]) -> None:
     try:
-        await run_due_jobs(arq_context["resources"], JOB_KINDS)
+        await run_due_jobs(ctx["resources"], JOB_KINDS)
     except SQLAlchemyError as error:
         logger.warning("outbox_unavailable", error_type=type(error).__name__)
 
 
-async def run_cleanups(arq_context: dict[str, Any]) -> None:
+async def run_cleanups(ctx: dict[str, Any]) -> None:
     for cleanup_task in CLEANUP_TASKS:
         try:
-            await cleanup_task(arq_context["resources"])
+            await cleanup_task(ctx["resources"])
         except Exception:
             logger.exception("cleanup_failed", task=cleanup_task.__name__)
 

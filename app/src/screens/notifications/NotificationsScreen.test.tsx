@@ -42,7 +42,7 @@ test('marking all as read clears the unread marks and count', async () => {
 });
 
 test('a kind from a newer server asks for an update', async () => {
-  mockList(buildNotification({ kind: 'future_kind' }));
+  mockList(buildNotification({ kind: 'future_kind' as never }));
 
   await renderList();
 

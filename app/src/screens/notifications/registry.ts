@@ -1,14 +1,17 @@
 import Bell from 'lucide-react-native/icons/bell';
 
+import type { Schemas } from '../../services/api/types';
 import { coverNotificationKinds } from '../covers/notificationKinds';
 import { timetableNotificationKinds } from '../timetable/notificationKinds';
 import { accountNotificationKinds } from './accountKinds';
 import type { NotificationKind } from './notificationKind';
 
+type KindName = Schemas['NotificationKindName'];
+
 /** Each feature's kinds, under the server's names for them. */
-const KINDS: Record<string, NotificationKind> = {
-  ...coverNotificationKinds,
+const KINDS: Record<KindName, NotificationKind> = {
   ...accountNotificationKinds,
+  ...coverNotificationKinds,
   ...timetableNotificationKinds,
 };
 
@@ -22,6 +25,6 @@ const UNKNOWN_KIND: NotificationKind = {
   }),
 };
 
-export function getNotificationKind(name: string): NotificationKind {
+export function getNotificationKind(name: KindName): NotificationKind {
   return KINDS[name] ?? UNKNOWN_KIND;
 }

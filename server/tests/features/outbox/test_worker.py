@@ -7,8 +7,9 @@ from redis import Redis
 from dawam.app import create_app
 from dawam.core.dependencies import ContextDep
 from dawam.features.notifications.sending import notify_staff
-from dawam.features.outbox.signal import get_queue_name
+from dawam.features.outbox.signal import create_queue, get_queue_name
 from dawam.features.timetable.notifications import TIMETABLE_NOTIFICATIONS
+from dawam.worker import create_arq_worker
 from dev.processes import find_free_port
 from tests.support.notifications import register_device
 from tests.support.outbox import list_jobs, make_jobs_due
@@ -65,6 +66,22 @@ def test_request_that_notifies_signals_the_worker_once(own_settings, redis_port,
         notify_teacher()
 
         assert count_signals(own_settings) == 1
+
+
+def test_signal_delivers_without_a_sweep(client, school, own_settings, redis_port, notify_teacher):
+    async def consume_queued_signals():
+        queue = create_queue(own_settings)
+        worker = create_arq_worker(client.app.state.resources, queue)
+        worker.burst = True
+        await worker.run_check()
+        await queue.aclose()
+
+    with run_redis(redis_port):
+        notify_teacher()
+
+        client.portal.call(consume_queued_signals)
+
+    assert list_jobs(school) == [("done", 1)]
 
 
 def test_databases_have_separate_queues(settings):
