@@ -4,6 +4,7 @@ import { version } from './package.json';
 import tokens from './src/theme/tokens.json';
 
 const APPLICATION_ID = 'app.dawam.staff';
+const FACE_ID_PURPOSE = 'يستخدم دوام بصمة الوجه لفتح قفل التطبيق. Dawam uses Face ID to unlock.';
 const { gradientStart, gradientEnd } = tokens.roles.deputy;
 
 const config: ExpoConfig = {
@@ -27,6 +28,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -38,13 +40,14 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: gradientStart, defaultChannel: 'alerts' },
     ],
-    'expo-secure-store',
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_PURPOSE }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: gradientEnd },
     ],
   ],
-  extra: { apiUrl: process.env.DAWAM_API_URL },
+  extra: { apiUrl: process.env.DAWAM_API_URL, sentryDsn: process.env.DAWAM_SENTRY_DSN },
 };
 
 export default config;

@@ -1,10 +1,14 @@
 import type { DeviceAdapters } from '../../app/src/services/device/adapters';
 import { clock } from '../../app/src/services/device/clock';
+import { appSwitcher } from './appSwitcher';
+import { biometrics } from './biometrics';
 import { clipboard } from './clipboard';
+import { crashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { layoutDirection } from './layoutDirection';
+import { links } from './links';
 import { network } from './network';
 import { notifications } from './notifications';
 import { printer } from './printer';
@@ -12,12 +16,16 @@ import { secureStorage } from './secureStorage';
 
 export function createBrowserAdapters(): DeviceAdapters {
   return {
+    appSwitcher,
+    biometrics,
     clipboard,
     clock,
+    crashReporter,
     datePicker,
     filePicker,
     haptics,
     layoutDirection,
+    links,
     network,
     notifications,
     printer,

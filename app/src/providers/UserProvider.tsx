@@ -1,17 +1,16 @@
 import { useIsRestoring } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { ErrorBoundary, UiProvider } from '../components';
 import { ProfileContext, useProfileQuery, type Profile } from '../hooks/profile';
 import { SheetQueueContext, useRunningSheetQueue } from '../hooks/sheetQueue';
+import { useAppLock } from '../hooks/useAppLock';
 import { useServerClock } from '../hooks/useServerClock';
 import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
+import { LockScreen } from '../screens/lock/LockScreen';
 import { useAdapters } from '../services/device/AdaptersContext';
 import { selectIsOnline, useConnectivityStore } from '../store/connectivity';
 import { DeviceDatePicker } from './DeviceDatePicker';
-
-// eslint-disable-next-line no-console -- A render error has no other destination on the phone.
-const reportRenderError = (error: Error) => console.error(error);
 
 function SignedInProvider({ profile, children }: { profile: Profile; children: ReactNode }) {
   const sheetQueue = useRunningSheetQueue(profile.id);
@@ -23,7 +22,7 @@ function SignedInProvider({ profile, children }: { profile: Profile; children: R
   );
 }
 
-/** Provides the user's profile, theme, school clock and offline queue. */
+/** Provides the user's profile, theme, school clock, app lock and offline queue. */
 export function UserProvider({
   isSignedIn,
   children,
@@ -31,12 +30,15 @@ export function UserProvider({
   isSignedIn: boolean;
   children: ReactNode;
 }) {
-  const { haptics } = useAdapters();
+  const { haptics, crashReporter } = useAdapters();
   const getNow = useServerClock();
   const isOnline = useConnectivityStore(selectIsOnline);
   const isRestoringCache = useIsRestoring();
   const profileQuery = useProfileQuery({ enabled: isSignedIn });
   const profile = profileQuery.data;
+  const appLock = useAppLock({ isSignedIn });
+
+  useEffect(() => crashReporter.setRole(profile?.role), [crashReporter, profile?.role]);
 
   function renderContent() {
     if (!isSignedIn) return children;
@@ -53,8 +55,9 @@ export function UserProvider({
       isOnline={isOnline}
       haptics={haptics}
       DatePicker={DeviceDatePicker}
+      privacyShield={appLock.isContentHidden ? <LockScreen {...appLock} /> : null}
     >
-      <ErrorBoundary onError={reportRenderError}>{renderContent()}</ErrorBoundary>
+      <ErrorBoundary onError={crashReporter.reportError}>{renderContent()}</ErrorBoundary>
     </UiProvider>
   );
 }

@@ -6,6 +6,8 @@ import { useEffect, useState } from 'react';
 import { applyLanguage } from '../hooks/useChangeLanguage';
 import { setApiUrl } from '../services/api/http';
 import type { DeviceAdapters } from '../services/device/adapters';
+import { storeActivationLink } from '../store/activation';
+import { lockIfEnabled } from '../store/appLock';
 import { useConnectivityStore } from '../store/connectivity';
 import { usePreferencesStore } from '../store/preferences';
 import { restoreSession } from '../store/session';
@@ -26,6 +28,7 @@ export function useStartup(adapters: DeviceAdapters, apiUrl: string): boolean {
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => adapters.network.subscribe(updateConnectivity), [adapters]);
+  useEffect(() => adapters.links.subscribe(storeActivationLink), [adapters]);
 
   useEffect(() => {
     async function restoreState() {
@@ -33,6 +36,7 @@ export function useStartup(adapters: DeviceAdapters, apiUrl: string): boolean {
       await usePreferencesStore.persist.rehydrate();
       await applyLanguage(usePreferencesStore.getState().language, adapters.layoutDirection);
       const stopStoringSession = await restoreSession(adapters.secureStorage);
+      lockIfEnabled();
       setIsRestored(true);
       return stopStoringSession;
     }

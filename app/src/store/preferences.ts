@@ -7,6 +7,7 @@ interface Preferences {
   language: 'ar' | 'en';
   /** Server time minus phone time, measured by the last `GET /me`. */
   clockOffsetMs: number;
+  isAppLockEnabled: boolean;
   areRemindersEnabled: boolean;
   reminderLeadMinutes: number;
   hasRequestedNotifications: boolean;
@@ -18,6 +19,7 @@ export const usePreferencesStore = create<Preferences>()(
     (): Preferences => ({
       language: 'ar',
       clockOffsetMs: 0,
+      isAppLockEnabled: false,
       areRemindersEnabled: true,
       reminderLeadMinutes: 5,
       hasRequestedNotifications: false,

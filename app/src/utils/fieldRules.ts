@@ -19,6 +19,11 @@ export const fieldRules = {
   note: trimmedText.min(1).max(NOTE_MAX_LENGTH),
   optionalNote: trimmedText.max(NOTE_MAX_LENGTH),
   email: trimmedText.min(1).max(EMAIL_MAX_LENGTH).toLowerCase().pipe(z.email()),
+  optionalEmail: trimmedText
+    .max(EMAIL_MAX_LENGTH)
+    .toLowerCase()
+    .transform((text) => text || null)
+    .pipe(z.email().nullable()),
   /** For select, date and time fields, whose empty value is "". */
   selection: z.string().min(1),
   optionalSelection: z.string().transform((value) => value || null),

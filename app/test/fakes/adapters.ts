@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '../../src/services/device/adapters';
 import type { PickedFile } from '../../src/services/device/filePicker';
 import { createFakeClock } from './clock';
 import { fakeDatePicker } from './datePicker';
+import { createFakeLinks } from './links';
 import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
 import { createFakePrinter } from './printer';
@@ -9,12 +10,16 @@ import { createFakeSecureStorage } from './secureStorage';
 
 export function createFakeAdapters() {
   return {
+    appSwitcher: { setSnapshotHidden: jest.fn(async (_isHidden: boolean) => {}) },
+    biometrics: { isEnrolled: jest.fn(async () => true), authenticate: jest.fn(async () => true) },
     clipboard: { copyText: jest.fn(async (_text: string) => {}) },
     clock: createFakeClock(),
+    crashReporter: { setRole: jest.fn(), reportError: jest.fn() },
     datePicker: fakeDatePicker,
     filePicker: { pickFile: jest.fn(async (): Promise<PickedFile | null> => null) },
     haptics: { select: jest.fn(), success: jest.fn(), error: jest.fn() },
     layoutDirection: { apply: jest.fn(async () => {}) },
+    links: createFakeLinks(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     printer: createFakePrinter(),

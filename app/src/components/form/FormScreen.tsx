@@ -37,6 +37,8 @@ interface FormScreenProps<Input extends FieldValues, Output, Result> extends Omi
   successMessage?: string;
   /** Adds a delete button that asks first and goes back afterwards. */
   deletion?: Deletion;
+  /** For signed-out forms, where only another attempt can show that the server is back. */
+  canSubmitOffline?: boolean;
 }
 
 export function FormScreen<Input extends FieldValues, Output, Result>({
@@ -46,6 +48,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   submitLabel,
   successMessage,
   deletion,
+  canSubmitOffline = false,
   children,
   ...screenProps
 }: FormScreenProps<Input, Output, Result>) {
@@ -125,7 +128,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
             label={submitLabel ?? t('common.actions.save')}
             onPress={submitForm}
             isLoading={isSubmitting}
-            disabled={!isOnline || isDeleting}
+            disabled={!(isOnline || canSubmitOffline) || isDeleting}
           />
         </>
       }

@@ -1,3 +1,4 @@
+export { accountsFeature } from './accounts';
 export { authFeature } from './auth';
 export { coversFeature } from './covers';
 export { dashboardFeature } from './dashboard';
@@ -6,4 +7,5 @@ export { notificationsFeature } from './notifications';
 export { settingsFeature } from './settings';
 export { setupFeature } from './setup';
 export { sheetsFeature } from './sheets';
+export { staffFeature } from './staff';
 export { timetableFeature } from './timetable';

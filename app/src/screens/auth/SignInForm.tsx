@@ -14,15 +14,14 @@ import {
 } from '../../components';
 import { useSignIn } from '../../hooks/auth';
 import { translateError } from '../../i18n';
-import type { Schemas } from '../../services/api/types';
-import { startSession, useSessionStore } from '../../store/session';
+import { useSessionStore } from '../../store/session';
 import { fieldRules } from '../../utils';
-
-const PASSWORD_MAX_LENGTH = 200;
+import { credentialRules } from './credentialRules';
+import { useContinueSignIn } from './useContinueSignIn';
 
 const signInSchema = z.object({
   email: fieldRules.email,
-  password: z.string().min(1).max(PASSWORD_MAX_LENGTH),
+  password: credentialRules.currentPassword,
 });
 
 export function SignInForm() {
@@ -33,12 +32,7 @@ export function SignInForm() {
   const form = useZodForm(signInSchema, { email: '', password: '' });
   const signIn = useSignIn();
   const failure = signIn.isIdle && endReason ? { code: endReason } : signIn.error;
-
-  function continueSignIn({ status, access_token, refresh_token }: Schemas['SignInResponse']) {
-    if (refresh_token) return startSession({ access_token, refresh_token });
-    const route = status === 'mfa_enrolment_required' ? 'MfaEnrol' : 'MfaVerify';
-    navigation.navigate(route, { mfaToken: access_token });
-  }
+  const continueSignIn = useContinueSignIn();
 
   const submitForm = form.handleSubmit((values) =>
     signIn.mutate(values, { onSuccess: continueSignIn }),
@@ -61,6 +55,12 @@ export function SignInForm() {
         label={t('auth.password')}
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
+      />
+      <Button
+        variant="link"
+        label={t('accounts.forgot.link')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        className="-my-2 self-start"
       />
       {!isOnline && <Banner tone="warning" icon={CloudOff} message={t('common.errors.network')} />}
       {isOnline && failure && <Banner tone="danger" message={translateError(failure)} />}

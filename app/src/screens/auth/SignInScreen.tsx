@@ -7,12 +7,14 @@ import { View } from 'react-native';
 import { Button, Icon, Screen, ScrollBody, Text } from '../../components';
 import { useChangeLanguage } from '../../hooks/useChangeLanguage';
 import { useLanguage } from '../../i18n';
+import { useOpenActivationLink } from '../accounts/activationLinks';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const changeLanguage = useChangeLanguage();
   const otherLanguage = useLanguage() === 'ar' ? 'en' : 'ar';
+  useOpenActivationLink();
 
   return (
     <Screen>

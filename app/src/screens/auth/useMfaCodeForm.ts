@@ -4,21 +4,14 @@ import { useHaptics, useZodForm } from '../../components';
 import { useVerifyMfaCode } from '../../hooks/auth';
 import { i18n, translateError } from '../../i18n';
 import type { Schemas } from '../../services/api/types';
-import { normalizeDigits } from '../../utils';
+import { credentialRules } from './credentialRules';
 
 export type MfaCodeKind = 'totp' | 'recovery';
 export type MfaCodeForm = ReturnType<typeof useMfaCodeForm>;
 
-const CODE_PATTERNS = { totp: /^\d{6}$/, recovery: /^[a-z\d]{12}$/i };
-
 function createCodeSchema(kind: MfaCodeKind) {
-  const error = () => i18n.t(`auth.mfa.${kind}.invalid`);
-  return z.object({
-    code: z
-      .string()
-      .transform((code) => normalizeDigits(code).replace(/[\s-]/g, ''))
-      .pipe(z.string().regex(CODE_PATTERNS[kind], { error })),
-  });
+  const createRule = kind === 'totp' ? credentialRules.totpCode : credentialRules.oneTimeCode;
+  return z.object({ code: createRule(() => i18n.t(`auth.mfa.${kind}.invalid`)) });
 }
 
 /** The code field's state and its submission, shared by verification and enrolment. */

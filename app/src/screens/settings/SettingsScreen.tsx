@@ -2,13 +2,22 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Screen, ScrollBody, SectionHeader, SegmentedControl, Text } from '../../components';
+import {
+  ListCard,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  SegmentedControl,
+  Text,
+} from '../../components';
 import { useProfile } from '../../hooks/profile';
 import { useChangeLanguage } from '../../hooks/useChangeLanguage';
 import { useLanguage } from '../../i18n';
 import { isolateLtr } from '../../utils';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { ProfileCard } from './ProfileCard';
+import { PrivacyRow } from './PrivacyRow';
+import { SecuritySection } from './SecuritySection';
 import { SignOutButton } from './SignOutButton';
 
 const LANGUAGES = ['ar', 'en'] as const;
@@ -23,6 +32,7 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')} subtitle={isolateLtr(email)}>
       <ScrollBody>
         <ProfileCard />
+        <SecuritySection />
         <ReminderSettings />
 
         <SectionHeader title={t('settings.language')} />
@@ -38,6 +48,11 @@ export function SettingsScreen() {
         <Text variant="caption" tone="muted">
           {t('settings.languageHint')}
         </Text>
+
+        <SectionHeader title={t('settings.about')} />
+        <ListCard>
+          <PrivacyRow />
+        </ListCard>
 
         <View className="grow justify-end gap-3 pt-6">
           <SignOutButton />

@@ -1,9 +1,15 @@
+import Constants from 'expo-constants';
+
+import { appSwitcher } from './appSwitcher';
+import { biometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
+import { createCrashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { layoutDirection } from './layoutDirection';
+import { links } from './links';
 import { network } from './network';
 import { notifications } from './notifications';
 import { printer } from './printer';
@@ -11,12 +17,16 @@ import { secureStorage } from './secureStorage';
 
 export function createDeviceAdapters() {
   return {
+    appSwitcher,
+    biometrics,
     clipboard,
     clock,
+    crashReporter: createCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
     datePicker,
     filePicker,
     haptics,
     layoutDirection,
+    links,
     network,
     notifications,
     printer,

@@ -55,8 +55,8 @@ async def get_managed_account(context: Context, staff_id: UUID) -> StaffAccount:
 async def publish_change(context: Context, staff_ids: Sequence[UUID]) -> None:
     """Tell connected apps, and the worker, since the database may have queued mail."""
     schedule_worker_signal()
-    await publish_topics(context, "staff", "colleagues", "audit", permission=Permission.READ_STAFF)
-    await publish_topics(context, "profile", staff_ids=staff_ids)
+    await publish_topics(context, "staff", "audit", permission=Permission.READ_STAFF)
+    await publish_topics(context, "me", staff_ids=staff_ids)
 
 
 async def reset_passwords(context: Context, staff_ids: Sequence[UUID]) -> list[IssuedCode]:

@@ -1,0 +1,7 @@
+import type { Biometrics } from '../../app/src/services/device/biometrics';
+
+/** The browser's dialog stands in for the sensor. Set `biometrics` to `none` to unenrol. */
+export const biometrics: Biometrics = {
+  isEnrolled: async () => localStorage.getItem('biometrics') !== 'none',
+  authenticate: async ({ promptMessage }) => window.confirm(promptMessage),
+};
