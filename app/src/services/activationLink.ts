@@ -1,7 +1,4 @@
-export interface Activation {
-  email: string;
-  code: string;
-}
+export type Activation = Record<'email' | 'code', string>;
 
 const LINK_PREFIX = 'dawam://activate?';
 

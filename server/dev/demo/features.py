@@ -4,12 +4,14 @@ from collections.abc import Callable
 
 from sqlmodel import Session
 
+from dev.demo.accounts import seed_account_changes
 from dev.demo.covers import seed_covers
 from dev.demo.notifications import seed_notifications
 from dev.demo.school import DemoSchool
 from dev.demo.sheets import seed_admin_entries
 
 FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
+    seed_account_changes,
     seed_admin_entries,
     seed_notifications,
     seed_covers,

@@ -42,7 +42,7 @@ export const SETUP_STEPS = [
     name: 'staff',
     icon: Users,
     countField: 'staff_count',
-    route: 'Import',
+    route: 'Staff',
     permission: 'manage_staff',
     importKind: 'staff',
   },

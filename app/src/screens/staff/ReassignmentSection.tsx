@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat-2';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListCard, ListRow, SectionHeader } from '../../components';
+import { Avatar, Button, ListCard, ListRow, SectionHeader } from '../../components';
+import { useHasPermission } from '../../hooks/profile';
 import type { Schemas } from '../../services/api/types';
 import { isolateText, useFormat } from '../../utils';
 
@@ -12,8 +14,13 @@ interface ReassignmentSectionProps {
 }
 
 /** What a disabled teacher leaves for others to take. */
-export function ReassignmentSection({ account: { lessons }, covers }: ReassignmentSectionProps) {
+export function ReassignmentSection({
+  account: { id, lessons },
+  covers,
+}: ReassignmentSectionProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canReassign = useHasPermission('manage_school');
   const { formatClass, formatDate, formatList, formatPeriod, formatWeekday } = useFormat();
 
   return (
@@ -21,6 +28,11 @@ export function ReassignmentSection({ account: { lessons }, covers }: Reassignme
       {covers.length > 0 && (
         <>
           <SectionHeader title={t('staff.detail.coversReopened')} />
+          <Button
+            variant="secondary"
+            label={t('staff.detail.openCovers')}
+            onPress={() => navigation.navigate('CoverDistribution', { date: covers[0]?.date })}
+          />
           <ListCard>
             {covers.map(({ date, period_index, absent_teacher_name }) => (
               <ListRow
@@ -36,6 +48,13 @@ export function ReassignmentSection({ account: { lessons }, covers }: Reassignme
       {lessons.length > 0 && (
         <>
           <SectionHeader title={t('staff.detail.reassignTitle')} />
+          {canReassign && (
+            <Button
+              variant="secondary"
+              label={t('staff.detail.reassignLessons')}
+              onPress={() => navigation.navigate('ReassignLessons', { teacherId: id })}
+            />
+          )}
           <ListCard>
             {lessons.map(({ weekday, period_index, school_class, subject }) => (
               <ListRow

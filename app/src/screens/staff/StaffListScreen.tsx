@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryView, Screen, useIsOnline } from '../../components';
+import { Button, IconButton, QueryView, Screen, useIsOnline } from '../../components';
 import { useHasPermission } from '../../hooks/profile';
 import { useStaff } from '../../hooks/staff';
 import { StaffList } from './StaffList';
@@ -19,6 +20,16 @@ export function StaffListScreen() {
     <Screen
       title={t('staff.title')}
       subtitle={t('staff.subtitle')}
+      actions={
+        canManage && (
+          <IconButton
+            icon={FileUp}
+            label={t('staff.import')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('Import', { kind: 'staff' })}
+          />
+        )
+      }
       footer={
         canManage && (
           <Button
