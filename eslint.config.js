@@ -126,6 +126,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright requires a fixture's first parameter to be an object pattern.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': 'off' },
+  },
+  {
     files: ['app/src/theme/**'],
     rules: { 'no-restricted-syntax': 'off' },
   },

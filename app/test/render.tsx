@@ -24,13 +24,13 @@ interface RenderOptions {
   adapters?: FakeAdapters;
 }
 
-const SESSION = {
-  id: 'session-1',
-  tokens: { access_token: 'access-1', refresh_token: 'refresh-1' },
-};
+const TOKENS = { access_token: 'access-1', refresh_token: 'refresh-1' };
 const Stack = createNativeStackNavigator();
+let sessionCount = 0;
 
 beforeEach(async () => {
+  // A new session id makes the app discard a late cache write from the previous test.
+  sessionCount += 1;
   FakeWebSocket.instances = [];
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   await AsyncStorage.clear();
@@ -42,7 +42,8 @@ export async function renderWithProviders(element: ReactElement, options: Render
   usePreferencesStore.setState({ language });
   if (profile) {
     mockApi.get('/me', profile);
-    await adapters.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(SESSION));
+    const session = { id: `session-${sessionCount}`, tokens: TOKENS };
+    await adapters.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
   }
   render(
     <AppProviders adapters={adapters} apiUrl={API_URL}>

@@ -6,7 +6,8 @@ import type { Page } from '@playwright/test';
 
 import { ACCESSIBILITY_REPORT_PATH, ROOT_DIRECTORY } from '../../dev/scripts/paths';
 
-const { VIEWPORT_WIDTH, TEXT_SCALE } = process.env;
+const VIEWPORT_WIDTH = process.env.VIEWPORT_WIDTH;
+const TEXT_SCALE = process.env.TEXT_SCALE;
 
 /** `screenshots/`, or a subdirectory such as `width-320-text-1.3/` for a non-default layout. */
 const OUTPUT_DIRECTORY = path.join(
