@@ -1,15 +1,11 @@
 from datetime import timedelta
 
-from sqlalchemy import func, text
+from sqlalchemy import func
 from sqlmodel import Session, select
 
+from dawam.core.database import SET_CONTEXT
 from dawam.features.schools.models import Assignment, AssignmentKind, StaffDetail
 from dev.demo.school import DemoSchool
-
-SET_ACTOR = text(
-    "SELECT set_config('app.user_id', :actor_id, true), set_config('app.now', :now, true)"
-)
-DISCARD_MAIL = text("DELETE FROM outbox_job WHERE school_id = :school_id AND kind = 'account_mail'")
 
 
 def seed_account_changes(session: Session, demo: DemoSchool) -> None:
@@ -17,7 +13,10 @@ def seed_account_changes(session: Session, demo: DemoSchool) -> None:
     school_id, principal_id = demo.school.id, demo.staff["principal"].id
     connection = session.connection()
     earlier = demo.now - timedelta(days=1, minutes=25)
-    connection.execute(SET_ACTOR, {"actor_id": str(principal_id), "now": earlier.isoformat()})
+    connection.execute(
+        SET_CONTEXT,
+        {"user_id": str(principal_id), "school_id": str(school_id), "now": earlier.isoformat()},
+    )
 
     planner, invitee = demo.teachers[-2:]
     session.add(Assignment(school_id=school_id, staff_id=planner.id, kind=AssignmentKind.PLAN))
@@ -25,6 +24,5 @@ def seed_account_changes(session: Session, demo: DemoSchool) -> None:
     session.flush()
     # No code matches this hash, so the invitation stays unused until a leader issues another.
     session.exec(select(func.internal.reset_password(invitee.id, "", None)))
-    connection.execute(DISCARD_MAIL, {"school_id": school_id})
 
-    connection.execute(SET_ACTOR, {"actor_id": "", "now": demo.now.isoformat()})
+    connection.execute(SET_CONTEXT, {"user_id": "", "school_id": "", "now": demo.now.isoformat()})
