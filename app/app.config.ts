@@ -37,6 +37,14 @@ const config: ExpoConfig = {
   plugins: [
     '@react-native-community/datetimepicker',
     [
+      'expo-image-picker',
+      {
+        cameraPermission: 'يستخدم دوام الكاميرا لالتقاط الصور ومسح رموز الاستئذان وأوراق الإجابة.',
+        photosPermission: 'يستخدم دوام الصور التي تختارها لملفات الطلاب والشواهد.',
+        microphonePermission: false,
+      },
+    ],
+    [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: gradientStart, defaultChannel: 'alerts' },
     ],

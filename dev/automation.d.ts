@@ -6,6 +6,8 @@ declare global {
     /** Set by the end-to-end harness before the app loads; the dev entry adds `navigationRef`. */
     automation?: {
       apiUrl: string;
+      /** Makes the fake camera report a denied permission. */
+      isCameraDenied?: boolean;
       navigationRef?: typeof navigationRef;
       /** The last job that the fake printer received. */
       printJob?: PrintJob;

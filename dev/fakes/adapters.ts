@@ -11,8 +11,10 @@ import { layoutDirection } from './layoutDirection';
 import { links } from './links';
 import { network } from './network';
 import { notifications } from './notifications';
+import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { secureStorage } from './secureStorage';
+import { uploadFiles } from './uploadFiles';
 
 export function createBrowserAdapters(): DeviceAdapters {
   return {
@@ -28,7 +30,9 @@ export function createBrowserAdapters(): DeviceAdapters {
     links,
     network,
     notifications,
+    photoPicker,
     printer,
     secureStorage,
+    uploadFiles,
   };
 }

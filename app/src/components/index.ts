@@ -26,6 +26,7 @@ export { Touchable } from './controls/Touchable';
 export { DateField, TimeField } from './form/DateField';
 export { FieldFrame, type FieldProps } from './form/FieldFrame';
 export { FormScreen } from './form/FormScreen';
+export { PickerField, type PickerFieldProps } from './form/PickerField';
 export { SegmentedField } from './form/SegmentedField';
 export { MultiSelectField, SelectField } from './form/SelectField';
 export { SwitchField } from './form/SwitchField';

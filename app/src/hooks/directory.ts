@@ -35,3 +35,11 @@ export function useColleagueOptions(role?: Schemas['Role']) {
         .map(({ id, full_name }) => ({ value: id, label: full_name })),
   });
 }
+
+/** The number of students in the classes that the user may read. */
+export function useStudentCount() {
+  return useQuery({
+    ...classesQuery,
+    select: (classes) => classes.reduce((total, { student_count }) => total + student_count, 0),
+  });
+}

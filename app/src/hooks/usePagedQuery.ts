@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -12,6 +13,9 @@ interface PagedQueryOptions<Item> {
   fetchPage: (offset: number, signal: AbortSignal) => Promise<Page<Item>>;
   enabled?: boolean;
   meta?: QueryMeta;
+  gcTime?: number;
+  /** Shows the last key's items until those of a new key arrive. */
+  keepsPreviousData?: boolean;
 }
 
 function joinPages<Item>({ pages }: InfiniteData<Page<Item>, number>): Item[] {
@@ -19,10 +23,15 @@ function joinPages<Item>({ pages }: InfiniteData<Page<Item>, number>): Item[] {
 }
 
 /** A paginated list. `data` holds the items of all loaded pages. */
-export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>) {
+export function usePagedQuery<Item>({
+  fetchPage,
+  keepsPreviousData,
+  ...options
+}: PagedQueryOptions<Item>) {
   return useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     initialPageParam: 0,
     getNextPageParam: (page) => page.next_offset,
     select: joinPages<Item>,

@@ -3,6 +3,7 @@ import type { PickedFile } from '../../src/services/device/filePicker';
 import { createFakeClock } from './clock';
 import { fakeDatePicker } from './datePicker';
 import { createFakeLinks } from './links';
+import { createFakePhotoPicker, createFakeUploadFiles } from './media';
 import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
 import { createFakePrinter } from './printer';
@@ -22,8 +23,10 @@ export function createFakeAdapters() {
     links: createFakeLinks(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    photoPicker: createFakePhotoPicker(),
     printer: createFakePrinter(),
     secureStorage: createFakeSecureStorage(),
+    uploadFiles: createFakeUploadFiles(),
   } satisfies DeviceAdapters;
 }
 

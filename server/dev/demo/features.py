@@ -9,10 +9,12 @@ from dev.demo.covers import seed_covers
 from dev.demo.notifications import seed_notifications
 from dev.demo.school import DemoSchool
 from dev.demo.sheets import seed_admin_entries
+from dev.demo.students import seed_students
 
 FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
     seed_account_changes,
     seed_admin_entries,
     seed_notifications,
     seed_covers,
+    seed_students,
 ]

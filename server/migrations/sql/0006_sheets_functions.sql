@@ -98,6 +98,8 @@ BEGIN
   INSERT INTO sheet_entry (school_id, class_id, date, period_index, student_id, source, recorded_by)
   SELECT sheet.school_id, p_class_id, p_date, p_period_index, unnest(student_ids), 'teacher',
     app.get_user_id()
+  -- A student who joins the class later in the day was not in a lesson that had ended.
+  WHERE NOT sheet.is_recorded OR sheet.ends_at > app.get_now()
   ON CONFLICT DO NOTHING;
   RETURN app.get_sheet(p_class_id, p_date, p_period_index);
 END $$;
@@ -135,7 +137,8 @@ BEGIN
       SELECT * FROM sheet_entry
       WHERE (class_id, date, period_index) = (p_class_id, p_date, p_period_index)
     ) AS entry USING (student_id)
-    WHERE is_enrolled OR sheet.is_recorded
+    WHERE CASE WHEN sheet.is_recorded
+      THEN entry.source IS NOT NULL OR sheet.ends_at > app.get_now() ELSE is_enrolled END
   ) AS roster;
 
   RETURN json_build_object(

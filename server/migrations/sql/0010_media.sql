@@ -39,11 +39,13 @@ BEGIN
 END $$;
 
 -- Makes p_column of p_table own a file: whoever can read the row can read the file.
+-- The foreign key is deferred so that an unknown key fails in the trigger, with its error code.
 CREATE PROCEDURE internal.attach_media(p_table regclass, p_column text, p_content_type_pattern text)
 LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format($sql$
-    ALTER TABLE %1$s ADD FOREIGN KEY (school_id, %2$s) REFERENCES media (school_id, id);
+    ALTER TABLE %1$s ADD FOREIGN KEY (school_id, %2$s) REFERENCES media (school_id, id)
+      DEFERRABLE INITIALLY DEFERRED;
     CREATE UNIQUE INDEX ON %1$s (%2$s) WHERE %2$s IS NOT NULL;
     CREATE POLICY select_by_%1$s_%2$s ON media FOR SELECT
       USING (EXISTS (SELECT FROM %1$s WHERE %2$s = media.id));

@@ -54,3 +54,49 @@ BEGIN
 END $$;
 CREATE TRIGGER protect_history BEFORE INSERT OR UPDATE OR DELETE ON enrolment
   FOR EACH ROW EXECUTE FUNCTION internal.protect_enrolment_history();
+
+-- Names for activity leaders -----------------------------------------------------------------
+
+-- Holders of manage_activities may know every student's name and class, and nothing else.
+CREATE FUNCTION app.list_student_names()
+RETURNS TABLE (id uuid, full_name text, search_text text, class_id uuid)
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  caller_school_id uuid := app.get_school_id();
+  today date := app.get_today();
+BEGIN
+  IF NOT app.has_permission('read_students') THEN
+    PERFORM app.require_permission('manage_activities');
+  END IF;
+  RETURN QUERY
+  SELECT student.id, student.full_name, app.normalize_name(student.full_name), enrolment.class_id
+  FROM student JOIN enrolment ON enrolment.student_id = student.id
+  WHERE student.school_id = caller_school_id AND app.includes_date(starts_on, ends_on, today);
+END $$;
+
+-- Unexcused days -----------------------------------------------------------------------------
+
+CREATE INDEX sheet_entry_student_exceptions ON sheet_entry (student_id, date)
+  WHERE attendance <> 'present';
+
+-- The days on which a student was absent from every recorded lesson of their class.
+-- The planner inlines it, so a condition on student_id reads only that student's entries.
+CREATE FUNCTION app.list_unexcused_days(p_school_id uuid, p_from date, p_to date)
+RETURNS TABLE (student_id uuid, date date) LANGUAGE sql STABLE AS $$
+  SELECT student_id, date FROM (
+    SELECT student_id, class_id, date, array_agg(period_index) AS absent_periods
+    FROM sheet_entry
+    WHERE school_id = p_school_id AND date BETWEEN p_from AND p_to
+      AND attendance <> 'present' AND attendance = 'absent'
+    GROUP BY student_id, date, class_id
+  ) AS absence
+  WHERE absent_periods @> (
+    SELECT array_agg(period_index) FROM lesson_sheet AS sheet
+    WHERE sheet.class_id = absence.class_id AND sheet.date = absence.date AND is_recorded
+  ) AND NOT EXISTS (
+    -- A late arrival counts even if the teacher never recorded that lesson.
+    SELECT FROM sheet_entry AS entry
+    WHERE entry.student_id = absence.student_id AND entry.date = absence.date
+      AND attendance <> 'present' AND attendance = 'late'
+  )
+$$;

@@ -1,6 +1,7 @@
 """Every feature's router, in alphabetical order."""
 
 from dawam.features.accounts.router import router as accounts_router
+from dawam.features.attendance.router import router as attendance_router
 from dawam.features.audit.router import router as audit_router
 from dawam.features.auth.router import router as auth_router
 from dawam.features.calendar.router import router as calendar_router
@@ -15,12 +16,14 @@ from dawam.features.schools.router import router as schools_router
 from dawam.features.setup.router import router as setup_router
 from dawam.features.sheets.router import router as sheets_router
 from dawam.features.staff.router import router as staff_router
+from dawam.features.students.router import router as students_router
 from dawam.features.timetable.router import router as timetable_router
 from dawam.features.timetable_editor.router import router as timetable_editor_router
 
 ROUTERS = [
     accounts_router,
     audit_router,
+    attendance_router,
     auth_router,
     calendar_router,
     classes_router,
@@ -35,5 +38,6 @@ ROUTERS = [
     sheets_router,
     staff_router,
     timetable_editor_router,
+    students_router,
     timetable_router,
 ]

@@ -14,6 +14,7 @@ interface AvatarProps {
   icon?: IconComponent;
   /** Covers the initial once it has loaded. */
   image?: ImageSource;
+  onImageError?: () => void;
   tone?: StatusTone;
   size?: number;
 }
@@ -23,6 +24,7 @@ export function Avatar({
   text = getInitial(name),
   icon,
   image,
+  onImageError,
   tone = 'accent',
   size = 40,
 }: AvatarProps) {
@@ -47,7 +49,13 @@ export function Avatar({
         </Text>
       )}
       {image && (
-        <Image source={image} recyclingKey={image.uri} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={image}
+          recyclingKey={image.uri}
+          alt=""
+          onError={onImageError}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 export { academicCalendar } from './academicCalendar';
 export { accounts } from './accounts';
 export { answerSheet } from './answerSheet';
+export { attendance } from './attendance';
 export { audit } from './audit';
 export { auth } from './auth';
 export { bells } from './bells';

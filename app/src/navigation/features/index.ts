@@ -1,11 +1,14 @@
 export { accountsFeature } from './accounts';
+export { attendanceFeature } from './attendance';
 export { authFeature } from './auth';
 export { coversFeature } from './covers';
 export { dashboardFeature } from './dashboard';
 export { importsFeature } from './imports';
+export { mediaFeature } from './media';
 export { notificationsFeature } from './notifications';
 export { settingsFeature } from './settings';
 export { setupFeature } from './setup';
 export { sheetsFeature } from './sheets';
 export { staffFeature } from './staff';
+export { studentsFeature } from './students';
 export { timetableFeature } from './timetable';

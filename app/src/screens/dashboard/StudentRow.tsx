@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Avatar, Chip, ListRow, type ChipProps } from '../../components';
 import type { Schemas } from '../../services/api/types';
 import { useFormat } from '../../utils';
@@ -11,6 +13,7 @@ interface StudentRowProps {
 
 export function StudentRow({ student, detail, status }: StudentRowProps) {
   const { formatClass, formatList } = useFormat();
+  const navigation = useNavigation();
 
   return (
     <ListRow
@@ -18,6 +21,7 @@ export function StudentRow({ student, detail, status }: StudentRowProps) {
       title={student.full_name}
       subtitle={formatList([formatClass(student.school_class), detail])}
       trailing={<Chip {...status} />}
+      onPress={() => navigation.navigate('StudentProfile', { studentId: student.student_id })}
     />
   );
 }

@@ -15,6 +15,7 @@ interface EntryRowProps {
   entry: Schemas['Entry'];
   rosterNumber: number;
   isEditable: boolean;
+  onOpenActions: (entry: Schemas['Entry']) => void;
 }
 
 /** Below this width, measured at font scale 1, four attendance labels need a line of their own. */
@@ -26,6 +27,7 @@ export const EntryRow = memo(function EntryRow({
   entry,
   rosterNumber,
   isEditable,
+  onOpenActions,
 }: EntryRowProps) {
   const haptics = useHaptics();
   const { width, fontScale } = useWindowDimensions();
@@ -54,7 +56,11 @@ export const EntryRow = memo(function EntryRow({
   return (
     <Card padding="none" className="gap-1.5 px-2.5 py-2">
       <View className="flex-row items-center gap-2">
-        <EntryStudent entry={entry} rosterNumber={rosterNumber} />
+        <EntryStudent
+          entry={entry}
+          rosterNumber={rosterNumber}
+          onPress={() => onOpenActions(entry)}
+        />
         {!isNarrow && participationButtons}
       </View>
       <View className="flex-row gap-2">

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Chip, Text } from '../../components';
+import { Avatar, Chip, Text, Touchable } from '../../components';
 import type { Schemas } from '../../services/api/types';
 import { attendanceTones } from '../../theme';
 import { useFormat } from '../../utils';
@@ -10,16 +10,17 @@ import { useFormat } from '../../utils';
 interface EntryStudentProps {
   entry: Schemas['Entry'];
   rosterNumber: number;
+  onPress: () => void;
 }
 
 /** The student's number and name, with the source of an entry that administration recorded. */
-export function EntryStudent({ entry, rosterNumber }: EntryStudentProps) {
+export function EntryStudent({ entry, rosterNumber, onPress }: EntryStudentProps) {
   const { t } = useTranslation();
   const { formatList, formatTime } = useFormat();
   const { admin } = entry;
 
   return (
-    <View className="min-h-11 flex-1 flex-row items-center gap-2.5">
+    <Touchable onPress={onPress} className="min-h-11 flex-1 flex-row items-center gap-2.5">
       <Avatar text={String(rosterNumber)} size={34} />
       <View className="flex-1">
         <Text variant="label" numberOfLines={2}>
@@ -37,6 +38,6 @@ export function EntryStudent({ entry, rosterNumber }: EntryStudentProps) {
           />
         )}
       </View>
-    </View>
+    </Touchable>
   );
 }

@@ -1,9 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, List } from '../../components';
 import type { Schemas } from '../../services/api/types';
 import { useFormat } from '../../utils';
+import { EntryActionsSheet } from './EntryActionsSheet';
 import { EntryRow } from './EntryRow';
 import { FailedEditsBanner } from './FailedEditsBanner';
 import { SheetTotals } from './SheetTotals';
@@ -18,6 +20,7 @@ export function SheetRoster({ sheet, onRefresh }: SheetRosterProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { access, canEditEntry } = useSheetAccess(sheet);
+  const [selectedEntry, setSelectedEntry] = useState<Schemas['Entry']>();
 
   return (
     <>
@@ -42,9 +45,17 @@ export function SheetRoster({ sheet, onRefresh }: SheetRosterProps) {
             entry={entry}
             rosterNumber={index + 1}
             isEditable={canEditEntry(entry)}
+            onOpenActions={setSelectedEntry}
           />
         )}
       />
+      {selectedEntry && (
+        <EntryActionsSheet
+          sheet={sheet}
+          entry={selectedEntry}
+          onClose={() => setSelectedEntry(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -12,8 +12,10 @@ import { layoutDirection } from './layoutDirection';
 import { links } from './links';
 import { network } from './network';
 import { notifications } from './notifications';
+import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { secureStorage } from './secureStorage';
+import { uploadFiles } from './uploadFiles';
 
 export function createDeviceAdapters() {
   return {
@@ -29,8 +31,10 @@ export function createDeviceAdapters() {
     links,
     network,
     notifications,
+    photoPicker,
     printer,
     secureStorage,
+    uploadFiles,
   };
 }
 

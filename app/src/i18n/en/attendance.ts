@@ -1,0 +1,65 @@
+export const attendance = {
+  late: {
+    title: 'Late arrivals',
+    subtitle: 'Shown on the lesson’s sheet at once',
+    arrivalTime: 'Arrival time',
+    now: 'Now',
+    record: 'Record',
+    recordStudent: 'Record {{name}} as late',
+    recorded: 'Recorded',
+    success: '{{name}} is marked late in {{period}}',
+    failure: '{{name}} was not recorded. {{reason}}',
+    listTitle: 'Late students',
+    repeatCount_one: 'once in 30 days',
+    repeatCount_other: '{{count}} times in 30 days',
+    undo: 'Undo',
+    undoStudent: 'Undo the late arrival of {{name}}',
+    undoMessage: 'The lesson’s sheet goes back to what it showed before.',
+    emptyTitle: 'No late arrivals on this day',
+    emptyMessage: 'To add one today, search for the student and press Record.',
+  },
+  excuses: {
+    title: 'Excuses',
+    add: 'Record an excuse',
+    edit: 'Excuse details',
+    views: {
+      current: 'Current and coming',
+      finished: 'Finished',
+    },
+    statuses: {
+      active: 'Active',
+      upcoming: 'Coming',
+      finished: 'Finished',
+    },
+    emptyTitles: {
+      current: 'No current excuses',
+      finished: 'No finished excuses',
+    },
+    emptyMessage: 'Record an excuse once and it appears on every sheet that it covers.',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    lastDayHint: 'Bring it forward if the student returns early, or extend it.',
+    recordedBy: 'Recorded by',
+    reasons: {
+      sick: 'Sick leave',
+      appointment: 'Medical appointment',
+      family: 'Family matter',
+      activity: 'School activity',
+    },
+    explanation:
+      'In past lessons only absences become excused. In coming lessons the student shows as excused.',
+    endsBeforeStart: 'The last day cannot be before the first',
+    tooLong: 'An excuse can last {{limit}} days at most',
+    cancel: 'Cancel the excuse',
+    cancelQuestion: 'Cancel this excuse?',
+    cancelMessage:
+      'Sheets go back to what they showed before the excuse. A lesson with no recorded absence counts as present.',
+  },
+  errors: {
+    no_lesson_remaining: 'Their class has no lesson today after the arrival time.',
+    arrival_in_future: 'The arrival time is still to come.',
+    already_late: 'They are already recorded as late today.',
+    excuse_overlap:
+      '{{full_name}} has another excuse on some of these days. Edit that one or change the dates.',
+  },
+};

@@ -1,0 +1,5 @@
+import type { Schemas } from '../../../services/api/types';
+
+export type ProfileSectionProps = {
+  student: Schemas['StudentProfile'];
+};

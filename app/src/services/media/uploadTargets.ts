@@ -1,0 +1,25 @@
+import { api } from '../api/client';
+import type { Schemas } from '../api/types';
+
+interface UploadTarget {
+  kind: Schemas['MediaKind'];
+  /** True if a record holds one file, so that a new upload replaces a queued one. */
+  isSingle: boolean;
+  /** Puts the uploaded file on its record. It may be repeated, so it must be idempotent. */
+  attach: (recordId: string, key: string) => Promise<unknown>;
+  /** The query topics to refetch afterwards. */
+  topics: string[];
+}
+
+/** The records that take queued uploads. The queue stores these names, so do not rename one. */
+export const UPLOAD_TARGETS = {
+  studentPhoto: {
+    kind: 'portrait',
+    isSingle: true,
+    attach: (student_id, photo_key) =>
+      api.put('/students/{student_id}/photo', { path: { student_id }, body: { photo_key } }),
+    topics: ['students', 'attendance'],
+  },
+} satisfies Record<string, UploadTarget>;
+
+export type UploadTargetName = keyof typeof UPLOAD_TARGETS;
