@@ -140,10 +140,10 @@ $$);
 CREATE FUNCTION internal.sync_teach_assignments() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-  school_ids uuid[] := ARRAY(SELECT DISTINCT school_id FROM changed_rows);
+  teacher_ids uuid[] := ARRAY(SELECT DISTINCT teacher_id FROM changed_rows);
 BEGIN
   DELETE FROM assignment
-  WHERE school_id = ANY (school_ids) AND is_timetabled AND NOT EXISTS (
+  WHERE staff_id = ANY (teacher_ids) AND is_timetabled AND NOT EXISTS (
     SELECT FROM lesson
     WHERE teacher_id = staff_id AND class_id = scope_class_id
       AND lesson.subject = assignment.subject
@@ -153,7 +153,7 @@ BEGIN
   )
   SELECT school_id, teacher_id, 'teach', class_id, subject,
     nullif(max(coalesce(ends_on, 'infinity')), 'infinity'), true
-  FROM lesson WHERE school_id = ANY (school_ids)
+  FROM lesson WHERE teacher_id = ANY (teacher_ids)
   GROUP BY school_id, teacher_id, class_id, subject
   ON CONFLICT ON CONSTRAINT assignment_unique DO UPDATE SET ends_on = excluded.ends_on
   WHERE assignment.ends_on IS DISTINCT FROM excluded.ends_on;
@@ -163,6 +163,8 @@ END $$;
 CREATE TRIGGER sync_after_insert AFTER INSERT ON lesson REFERENCING NEW TABLE AS changed_rows
   FOR EACH STATEMENT EXECUTE FUNCTION internal.sync_teach_assignments();
 CREATE TRIGGER sync_after_update AFTER UPDATE ON lesson REFERENCING NEW TABLE AS changed_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION internal.sync_teach_assignments();
+CREATE TRIGGER sync_previous_teachers AFTER UPDATE ON lesson REFERENCING OLD TABLE AS changed_rows
   FOR EACH STATEMENT EXECUTE FUNCTION internal.sync_teach_assignments();
 CREATE TRIGGER sync_after_delete AFTER DELETE ON lesson REFERENCING OLD TABLE AS changed_rows
   FOR EACH STATEMENT EXECUTE FUNCTION internal.sync_teach_assignments();

@@ -1,6 +1,6 @@
 export const setup = {
   title: 'تجهيز المدرسة',
-  progressTitle: 'خطوات تفصلك عن أول كشف حصة',
+  progressTitle: 'جهّز مدرستك خطوة بخطوة',
   progressMessage: 'ملفات نور وجدول FET تختصر الطريق: استوردها كما هي.',
   completeTitle: 'مدرستك جاهزة',
   completeMessage: 'ارجع إلى أي خطوة متى احتجت إلى تعديلها.',

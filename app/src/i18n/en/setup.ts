@@ -1,6 +1,6 @@
 export const setup = {
   title: 'School setup',
-  progressTitle: 'A few steps to the first lesson sheet',
+  progressTitle: 'Set up your school step by step',
   progressMessage: 'Noor and FET files save typing: import them as they are.',
   completeTitle: 'Your school is ready',
   completeMessage: 'Come back to any step when something changes.',

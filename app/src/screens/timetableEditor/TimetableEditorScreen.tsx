@@ -74,6 +74,7 @@ export function TimetableEditorScreen() {
   const fromDate = chosenDate < today ? today : chosenDate;
   const query = useTimetableWeek(fromDate);
   const emptyState = useMissingStepState(query.data);
+  const SelectedView = viewName === 'class' ? ClassView : TeacherView;
   const changeDate = query.data?.next_change_on;
 
   return (
@@ -113,7 +114,8 @@ export function TimetableEditorScreen() {
               value={viewName}
               onChange={setViewName}
             />
-            {viewName === 'class' ? <ClassView week={week} /> : <TeacherView week={week} />}
+            {/* While another date loads, `week` is still that of the previous one. */}
+            <SelectedView week={{ ...week, from_date: fromDate }} />
           </ScrollBody>
         )}
       </QueryView>

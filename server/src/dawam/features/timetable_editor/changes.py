@@ -133,6 +133,5 @@ async def apply_timetable_changes(
     """
     await lock_timetable(context)
     plan = await plan_timetable_changes(context, from_date, lessons, cleared_slots)
-    added = [NewLesson(lesson, starts_on) for lesson, starts_on in plan.added.items()]
-    await write_lessons(context, from_date, plan.removed, added)
+    await write_lessons(context, from_date, plan.removed, plan.list_new_lessons())
     return plan

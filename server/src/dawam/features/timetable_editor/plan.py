@@ -63,6 +63,9 @@ class TimetablePlan:
     removed: dict[StoredLesson, date] = field(default_factory=dict)
     unchanged: set[WeeklyLesson] = field(default_factory=set)
 
+    def list_new_lessons(self) -> list[NewLesson]:
+        return [NewLesson(lesson, starts_on) for lesson, starts_on in self.added.items()]
+
 
 def get_next_occurrence(weekday: int, from_date: date) -> date:
     """Return the first date on or after `from_date` that is `weekday`, where 0 is Sunday."""

@@ -6,7 +6,7 @@ from dawam.core.enums import Permission
 from dawam.core.queries import fetch_value
 from dawam.features.timetable_editor import changes, queries
 from dawam.features.timetable_editor.errors import ClassClashError, TeacherClashError
-from dawam.features.timetable_editor.plan import Slot, StoredLesson, WeeklyLesson
+from dawam.features.timetable_editor.plan import Slot, StoredLesson, WeeklyLesson, build_plan
 from dawam.features.timetable_editor.reassignment import plan_reassignment
 from dawam.features.timetable_editor.schemas import (
     LessonReassignment,
@@ -53,12 +53,14 @@ def check_clashes(update: SlotUpdate, concurrent_lessons: Collection[StoredLesso
 async def save_slot(context: Context, update: SlotUpdate) -> TimetableChange:
     slot = Slot(update.class_id, update.weekday, update.period_index)
     await changes.lock_timetable(context)
-    check_clashes(update, await changes.list_stored_lessons(context, update.from_date, [slot]))
+    stored_lessons = await changes.list_stored_lessons(context, update.from_date, [slot])
+    check_clashes(update, stored_lessons)
     lessons = [
         WeeklyLesson(*slot, teacher_id, update.subject, update.room)
         for teacher_id in update.teacher_ids
     ]
-    plan = await changes.apply_timetable_changes(context, update.from_date, lessons)
+    plan = build_plan(stored_lessons, lessons, [slot], update.from_date)
+    await changes.write_lessons(context, update.from_date, plan.removed, plan.list_new_lessons())
     return summarise_change(plan.removed, plan.added)
 
 
