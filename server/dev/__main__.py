@@ -1,16 +1,16 @@
 """The server's dev entry point: `python -m dev --help`."""
 
 import json
+import os
 from datetime import UTC, datetime, timedelta
 from typing import Annotated
 
 import typer
 import uvicorn
-from fastapi.middleware.cors import CORSMiddleware
 
-from dawam.app import create_app
 from dawam.core.migration import upgrade_database
 from dawam.worker import run_worker
+from dev.api import NAME_VARIABLE
 from dev.database import (
     build_database_url,
     create_database,
@@ -73,15 +73,19 @@ def prepare_environment(
 
 
 @cli.command("api")
-def serve_api(name: NameOption = DEFAULT_NAME, host: str = "127.0.0.1", port: int = 8000) -> None:
+def serve_api(
+    name: NameOption = DEFAULT_NAME, host: str = "127.0.0.1", port: int = 8000, workers: int = 1
+) -> None:
     """Serve the API with fake gateways."""
-    environment = load_environment(name)
-    app = create_app(environment.settings, environment.gateways)
-    # The browser preview runs on another port.
-    app.add_middleware(
-        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
+    os.environ[NAME_VARIABLE] = name
+    uvicorn.run(
+        "dev.api:create_dev_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_level="warning",
     )
-    uvicorn.run(app, host=host, port=port, log_level="warning")
 
 
 @cli.command("worker")

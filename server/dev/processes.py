@@ -16,20 +16,26 @@ def find_free_port() -> int:
         return port
 
 
+def is_port_open(port: int) -> bool:
+    with socket.socket() as probe:
+        return probe.connect_ex(("127.0.0.1", port)) == 0
+
+
 def wait_for_port(port: int, process: subprocess.Popen[bytes]) -> None:
     deadline = time.monotonic() + START_TIMEOUT_SECONDS
     while process.poll() is None and time.monotonic() < deadline:
-        with socket.socket() as probe:
-            if probe.connect_ex(("127.0.0.1", port)) == 0:
-                return
+        if is_port_open(port):
+            return
         time.sleep(0.1)
     raise RuntimeError(f"Process {process.pid} did not listen on port {port}.")
 
 
 @contextmanager
-def run_api(environment_name: str, port: int) -> Iterator[subprocess.Popen[bytes]]:
+def run_api(
+    environment_name: str, port: int, worker_count: int = 1
+) -> Iterator[subprocess.Popen[bytes]]:
     command = [sys.executable, "-m", "dev", "api", "--name", environment_name, "--port", str(port)]
-    with subprocess.Popen(command) as process:
+    with subprocess.Popen([*command, "--workers", str(worker_count)]) as process:
         try:
             wait_for_port(port, process)
             yield process

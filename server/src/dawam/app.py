@@ -10,6 +10,7 @@ from dawam.core.context import Resources
 from dawam.core.database import Database
 from dawam.core.error_handlers import add_error_handlers
 from dawam.core.errors import ErrorResponse
+from dawam.core.logs import RequestLogMiddleware
 from dawam.core.settings import Settings
 from dawam.features.live.hub import LiveHub
 from dawam.features.outbox.signal import bind_worker_signal, create_queue
@@ -47,6 +48,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.live_hub = LiveHub(settings.database_url)
     app.state.job_queue = create_queue(settings)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -3,6 +3,7 @@
 from fastapi import FastAPI
 
 from dawam.app import create_app
+from dawam.core.logs import configure_production_logs
 from dawam.core.settings import MediaSettings, Settings
 from dawam.gateways import Gateways
 from dawam.gateways.clock import SystemClock
@@ -21,5 +22,6 @@ def create_production_gateways(settings: Settings) -> Gateways:
 
 
 def create_production_app() -> FastAPI:
+    configure_production_logs()
     settings = Settings()
     return create_app(settings, create_production_gateways(settings))

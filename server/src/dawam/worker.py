@@ -12,6 +12,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from dawam.core.context import Resources
 from dawam.core.database import Database
+from dawam.core.logs import configure_production_logs
 from dawam.core.settings import Settings
 from dawam.features.outbox.runner import run_due_jobs
 from dawam.features.outbox.signal import DRAIN_FUNCTION_NAME, create_queue
@@ -99,5 +100,6 @@ def run_worker(settings: Settings, gateways: Gateways) -> None:
 
 
 if __name__ == "__main__":
+    configure_production_logs()
     production_settings = Settings()
     run_worker(production_settings, create_production_gateways(production_settings))

@@ -78,7 +78,3 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(exc.TimeoutError)
     async def handle_pool_timeout(_request: Request, _error: exc.TimeoutError) -> JSONResponse:
         return build_error_response(ServiceUnavailableError())
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        return build_error_response(ApiError())

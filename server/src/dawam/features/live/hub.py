@@ -12,6 +12,7 @@ import structlog
 from pydantic import BaseModel
 
 from dawam.core.context import User
+from dawam.core.database import CONNECTION_TIMEOUTS
 
 RECONNECT_DELAY_SECONDS = 1
 
@@ -25,9 +26,9 @@ class LiveEvent(BaseModel):
     staff_ids: list[UUID] | None
 
     def is_addressed_to(self, user: User) -> bool:
-        if self.permission is None and self.staff_ids is None:
-            return True
-        return self.permission in user.permissions or user.id in (self.staff_ids or [])
+        if self.staff_ids is None:
+            return self.permission is None
+        return user.id in self.staff_ids
 
 
 @dataclass(eq=False)
@@ -35,6 +36,8 @@ class Subscriber:
     user: User
     pending_topics: set[str] = field(default_factory=set)
     has_changed: asyncio.Event = field(default_factory=asyncio.Event)
+    # Set by a change addressed to the user or the whole school, rather than to a permission.
+    is_urgent: asyncio.Event = field(default_factory=asyncio.Event)
     # Set when notifications may have been missed; the app reconnects and refetches.
     is_stale: bool = False
 
@@ -56,9 +59,12 @@ class LiveHub:
 
     def dispatch_event(self, event: LiveEvent) -> None:
         for subscriber in self.subscribers.get(event.school_id, ()):
-            if event.is_addressed_to(subscriber.user):
+            is_addressed = event.is_addressed_to(subscriber.user)
+            if is_addressed or event.permission in subscriber.user.permissions:
                 subscriber.pending_topics.update(event.topics)
                 subscriber.has_changed.set()
+            if is_addressed:
+                subscriber.is_urgent.set()
 
     def mark_subscribers_stale(self) -> None:
         for school_subscribers in self.subscribers.values():
@@ -78,7 +84,7 @@ class LiveHub:
 
     async def listen_until_disconnected(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self.database_url, autocommit=True, connect_timeout=5, keepalives_idle=30
+            self.database_url, autocommit=True, **CONNECTION_TIMEOUTS
         ) as connection:
             await connection.execute("LISTEN dawam_live")
             self.is_listening.set()

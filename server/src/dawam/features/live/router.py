@@ -1,6 +1,5 @@
 """The WebSocket that tells the app which queries to refetch. It carries topics and no data."""
 
-import asyncio
 from contextlib import suppress
 
 import anyio
@@ -16,8 +15,9 @@ from dawam.features.live.hub import LiveHub, Subscriber
 UNAUTHENTICATED_CLOSE_CODE = 4401
 HANDSHAKE_TIMEOUT_SECONDS = 10
 IDLE_CHECK_INTERVAL_SECONDS = 60
-# Changes inside this interval reach the app as one message.
-MIN_MESSAGE_INTERVAL_SECONDS = 0.5
+# After a message, changes that are not urgent wait this long and go out together. At a period
+# change, each leader would otherwise refetch the dashboard for every sheet in the school.
+BATCH_INTERVAL_SECONDS = 3
 
 router = APIRouter()
 
@@ -36,15 +36,17 @@ async def send_topics(
 ) -> None:
     await websocket.send_json({"topics": []})
     while not subscriber.is_stale:
-        with suppress(TimeoutError):
-            await asyncio.wait_for(subscriber.has_changed.wait(), IDLE_CHECK_INTERVAL_SECONDS)
+        with anyio.move_on_after(IDLE_CHECK_INTERVAL_SECONDS):
+            await subscriber.has_changed.wait()
         subscriber.has_changed.clear()
+        subscriber.is_urgent.clear()
         # A user who was disabled or signed out since the last message gets no further one.
         subscriber.user = await authenticate_user(resources, token)
         topics, subscriber.pending_topics = subscriber.pending_topics, set()
         if topics:
             await websocket.send_json({"topics": sorted(topics)})
-            await asyncio.sleep(MIN_MESSAGE_INTERVAL_SECONDS)
+            with anyio.move_on_after(BATCH_INTERVAL_SECONDS):
+                await subscriber.is_urgent.wait()
     await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
@@ -55,7 +57,7 @@ async def wait_for_disconnect(websocket: WebSocket) -> None:
 
 
 async def serve_subscriber(websocket: WebSocket, resources: Resources, hub: LiveHub) -> None:
-    async with asyncio.timeout(HANDSHAKE_TIMEOUT_SECONDS):
+    with anyio.fail_after(HANDSHAKE_TIMEOUT_SECONDS):
         message = await websocket.receive()
         if message["type"] == "websocket.disconnect":
             return
