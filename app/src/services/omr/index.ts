@@ -2,5 +2,6 @@
 export { MAX_QUESTION_COUNT, OPTION_COUNT } from './layout';
 export { getScanSize, SCAN_JPEG_QUALITY } from './photo';
 export * from './printing';
+export * from './readAnswerSheet';
 export { MAX_EXAM_NUMBER, MAX_SEAT_NUMBER, SPARE_SEAT_NUMBER } from './sheetCode';
 export type * from './types';

@@ -38,6 +38,8 @@ export const ANSWER_SHEET_MARGIN_MM = 10;
 const WIDTH = PAGE.width - 2 * ANSWER_SHEET_MARGIN_MM;
 // One millimetre short of the printable height, so that rounding never adds an empty page.
 const HEIGHT = PAGE.height - 2 * ANSWER_SHEET_MARGIN_MM - 1;
+// Joined cells would resemble square Kufic script.
+const CODE_CELL_GAP = 0.6;
 const LETTER_BASELINE_OFFSET = -5;
 const NUMBER_BASELINE_OFFSET = 1.1;
 
@@ -78,7 +80,7 @@ function renderReaderFeatures(code: SheetCode): Html {
     renderCircles(MARKER_CENTERS, MARKER_INNER_RADIUS + ringWidth / 2, ringWidth),
     renderRectangle(ORIENTATION_BAR.center, ORIENTATION_BAR.width, ORIENTATION_BAR.height),
     REGISTRATION_MARKS.map((center) => renderRectangle(center, REGISTRATION_MARK_SIZE)),
-    blackCells.map(({ center }) => renderRectangle(center, CODE_CELL_SIZE)),
+    blackCells.map(({ center }) => renderRectangle(center, CODE_CELL_SIZE - CODE_CELL_GAP)),
   ]}`;
 }
 

@@ -1,0 +1,90 @@
+import type { Projection } from './geometry';
+import { BUBBLE_PITCH, BUBBLE_RADIUS, OPTION_COUNT, type QuestionRow } from './layout';
+import { estimatePaper, getMeanAt, PAPER_ESTIMATE_MARGIN, samplePatch } from './patch';
+import { getMean, getMedian, selectHighest } from './statistics';
+import type { GrayImage } from './types';
+
+/** Darkness values: 0 is the paper under the same light, and 1 is black. */
+export interface BubbleMeasurement {
+  /** The mean inside the outline. */
+  fill: number;
+  /** The mean of the darkest fifth of the inside, which a thin stroke raises. */
+  stroke: number;
+  outline: number;
+  /** The paper at the four diagonal corners; dark under a narrow shadow or a scribble. */
+  surround: number;
+}
+
+const SAMPLES_PER_PITCH = 12;
+const STEP = BUBBLE_PITCH / SAMPLES_PER_PITCH;
+const MAX_ALIGNMENT = 2;
+const MARGIN = PAPER_ESTIMATE_MARGIN + 3;
+const WIDTH = (OPTION_COUNT - 1) * SAMPLES_PER_PITCH + 2 * MARGIN + 1;
+
+/** Returns the index offsets of the patch values at a distance in the range, in millimetres. */
+function listOffsets(minimumRadius: number, maximumRadius: number): number[] {
+  const offsets: number[] = [];
+  const reach = Math.floor(maximumRadius / STEP);
+  for (let y = -reach; y <= reach; y++) {
+    for (let x = -reach; x <= reach; x++) {
+      const radius = Math.hypot(x, y) * STEP;
+      if (radius >= minimumRadius && radius <= maximumRadius) offsets.push(y * WIDTH + x);
+    }
+  }
+  return offsets;
+}
+
+const INSIDE = listOffsets(0, BUBBLE_RADIUS - 0.8);
+const OUTLINE = listOffsets(BUBBLE_RADIUS - 0.2, BUBBLE_RADIUS + 0.25);
+const CORNERS = [-WIDTH - 1, -WIDTH + 1, WIDTH - 1, WIDTH + 1].map((diagonal) =>
+  [5, 6].map((distance) => diagonal * distance),
+);
+const ALIGNMENTS = listOffsets(0, (MAX_ALIGNMENT + 0.3) * STEP);
+
+/** Returns the index offset at which the outlines of the emptier half of the bubbles match best. */
+function alignBubbles(darkness: Float32Array, centers: number[]): number {
+  const fills = new Map(centers.map((center) => [center, getMeanAt(darkness, center, INSIDE)]));
+  const emptyCenters = selectHighest(centers, centers.length / 2, (center) => -fills.get(center)!);
+  const matches = ALIGNMENTS.map((offset) =>
+    getMean(emptyCenters.map((center) => getMeanAt(darkness, center + offset, OUTLINE))),
+  );
+  return ALIGNMENTS[matches.indexOf(Math.max(...matches))]!;
+}
+
+function measureBubble(darkness: Float32Array, center: number): BubbleMeasurement {
+  const inside = Float32Array.from(INSIDE, (offset) => darkness[center + offset]!).sort();
+  return {
+    fill: getMeanAt(darkness, center, INSIDE),
+    stroke: getMean(Array.from(inside.subarray(Math.floor(inside.length * 0.8)))),
+    outline: getMeanAt(darkness, center, OUTLINE),
+    surround: getMedian(CORNERS.map((offsets) => getMeanAt(darkness, center, offsets))),
+  };
+}
+
+/** Returns the measurements of one block's bubbles, by row and option. */
+export function measureBlock(
+  image: GrayImage,
+  project: Projection,
+  rows: QuestionRow[],
+): BubbleMeasurement[][] {
+  const firstBubbles = rows[0]!.bubbles;
+  const origin = {
+    x: Math.min(...firstBubbles.map(({ x }) => x)) - MARGIN * STEP,
+    y: firstBubbles[0]!.y - MARGIN * STEP,
+  };
+  const height = (rows.length - 1) * SAMPLES_PER_PITCH + 2 * MARGIN + 1;
+  const patch = samplePatch(image, project, origin, { width: WIDTH, height }, STEP);
+  const paper = estimatePaper(patch);
+  const darkness = patch.values;
+  for (let index = 0, end = darkness.length; index < end; index++) {
+    darkness[index] = 1 - (darkness[index]! + 1) / (paper[index]! + 1);
+  }
+
+  const centers = rows.map(({ bubbles }) =>
+    bubbles.map(
+      ({ x, y }) => Math.round((y - origin.y) / STEP) * WIDTH + Math.round((x - origin.x) / STEP),
+    ),
+  );
+  const alignment = alignBubbles(darkness, centers.flat());
+  return centers.map((row) => row.map((center) => measureBubble(darkness, center + alignment)));
+}
