@@ -9,6 +9,7 @@ import { expoNotifications, system, tapNotification } from '../../test/fakes/exp
 import { createNetworkFailure, mockApi } from '../../test/mockApi';
 import { renderWithProviders } from '../../test/render';
 import { notifications } from '../services/device/notifications';
+import { usePreferencesStore } from '../store/preferences';
 import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
@@ -22,10 +23,10 @@ jest.mock('expo-intent-launcher', () => ({
   startActivityAsync: jest.fn(),
 }));
 
-async function launchApp({ needsExactAlarmConsent = false } = {}) {
+async function launchApp({ needsExactAlarmConsent = false, phone = createFakeAdapters() } = {}) {
   mockApi.get('/timetable', buildTimetable([]));
   const adapters = {
-    ...createFakeAdapters(),
+    ...phone,
     notifications: { ...notifications, needsExactAlarmConsent },
   };
   await renderWithProviders(<RootNavigator />, { adapters });
@@ -41,6 +42,19 @@ test('a reminder that launches the app opens its sheet', async () => {
   await launchApp();
 
   await waitForRoute({ name: 'LessonSheet', params: { sheetId: 'sheet-4' } });
+});
+
+test('a reminder tapped on a locked app opens its sheet after unlocking', async () => {
+  usePreferencesStore.setState({ isAppLockEnabled: true });
+  const phone = createFakeAdapters();
+  phone.biometrics.authenticate.mockResolvedValueOnce(false);
+  tapNotification({ sheetId: 'sheet-4' });
+  await launchApp({ phone });
+  await waitForRoute({ name: 'TeacherHome' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Unlock', busy: false }));
+
+  await waitForRoute({ name: 'LessonSheet' });
 });
 
 test('a handled tap is not handled again at the next launch', async () => {

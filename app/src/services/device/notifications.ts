@@ -41,7 +41,7 @@ export interface NotificationCenter {
   reset: () => Promise<void>;
   /** Calls `listener` with the push token, if this build has one, and on each change. */
   subscribeToPushToken: (listener: (device: Schemas['DeviceRegistration']) => void) => Unsubscribe;
-  /** Calls `listener` once per tap, starting with the tap that launched the app. */
+  /** Calls `listener` once per tap, starting with an unhandled one, such as the launching tap. */
   subscribeToTaps: (listener: (data: NotificationData) => void) => Unsubscribe;
 }
 
@@ -138,8 +138,8 @@ export const notifications: NotificationCenter = {
       Notifications.clearLastNotificationResponse();
       listener(notification.request.content.data ?? {});
     }
-    const launchResponse = Notifications.getLastNotificationResponse();
-    if (launchResponse) reportTap(launchResponse);
+    const unhandledResponse = Notifications.getLastNotificationResponse();
+    if (unhandledResponse) reportTap(unhandledResponse);
     const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
     return () => subscription.remove();
   },
