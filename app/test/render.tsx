@@ -50,7 +50,7 @@ export async function renderWithProviders(element: ReactElement, options: Render
       <View testID="app-content">{element}</View>
     </AppProviders>,
   );
-  await screen.findByTestId('app-content');
+  await screen.findByTestId('app-content', { includeHiddenElements: true });
   return { adapters };
 }
 

@@ -26,6 +26,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
+// jest-expo has no mock of this native module.
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(async () => {}),
+}));
+
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
