@@ -5,6 +5,7 @@ import {
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useContext, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TabBar, type IconComponent } from '../components';
 import { ModulesContext } from '../hooks/modules';
@@ -23,7 +24,11 @@ function createTabOptions(
     tabBarIcon: ({ color, size }) => (
       <>
         <Glyph color={color} size={size} />
-        {Badge && <Badge />}
+        {Badge && (
+          <View className="absolute -end-1.5 top-0.5 w-6">
+            <Badge />
+          </View>
+        )}
       </>
     ),
   };

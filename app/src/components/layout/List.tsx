@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ItemCountContext, ListCell } from './ListCell';
 import { BottomPaddingContext, SCREEN_MARGIN } from './Screen';
 import { SectionHeader } from './SectionHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -33,6 +34,11 @@ export function List<Item>(props: ListProps<Item>) {
   const { items, renderItem, getKey, variant = 'grouped', getSectionTitle, header, footer } = props;
   const paddingBottom = useContext(BottomPaddingContext);
   const refreshControl = useRefreshControl(props.onRefresh);
+  const itemCountRef = useRef(items.length);
+
+  useLayoutEffect(() => {
+    itemCountRef.current = items.length;
+  }, [items.length]);
 
   function isSectionBoundary(item: Item, neighbor: Item | undefined): boolean {
     return neighbor === undefined || getSectionTitle?.(item) !== getSectionTitle?.(neighbor);
@@ -62,20 +68,23 @@ export function List<Item>(props: ListProps<Item>) {
 
   return (
     <View className="-mx-4 flex-1">
-      <FlashList
-        data={items}
-        renderItem={renderCell}
-        keyExtractor={getKey}
-        ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-        ListFooterComponent={footer ? <View className="gap-3 pt-3">{footer}</View> : null}
-        ListEmptyComponent={props.emptyContent}
-        refreshControl={refreshControl}
-        onEndReached={props.onEndReached}
-        // The default anchors the scroll position, which hides an item inserted at the top.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
-      />
+      <ItemCountContext value={itemCountRef}>
+        <FlashList
+          data={items}
+          renderItem={renderCell}
+          CellRendererComponent={ListCell}
+          keyExtractor={getKey}
+          ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
+          ListFooterComponent={footer ? <View className="gap-3 pt-3">{footer}</View> : null}
+          ListEmptyComponent={props.emptyContent}
+          refreshControl={refreshControl}
+          onEndReached={props.onEndReached}
+          // The default anchors the scroll position, which hides an item inserted at the top.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+        />
+      </ItemCountContext>
     </View>
   );
 }

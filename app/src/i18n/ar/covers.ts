@@ -1,6 +1,7 @@
 export const covers = {
   teacherName: 'أ. {{name}}',
-  load: '{{term}} هذا الفصل، {{week}} هذا الأسبوع',
+  // No-break spaces make a long line wrap at the comma.
+  load: '{{term}}\u00a0هذا\u00a0الفصل، {{week}}\u00a0هذا\u00a0الأسبوع',
   thisWeek: 'هذا الأسبوع',
   thisTerm: 'هذا الفصل الدراسي',
   states: {
@@ -18,12 +19,12 @@ export const covers = {
     at_limit: 'بلغ النصاب',
   },
   exclusionCounts: {
-    inactive: '{{total}} بحساب موقوف',
-    exempt: '{{total}} بإعفاء',
-    absent: '{{total}} في غياب',
-    teaching: '{{total}} في حصة',
-    covering: '{{total}} في انتظار آخر',
-    at_limit: '{{total}} عند النصاب',
+    inactive: '{{total}}\u00a0بحساب موقوف',
+    exempt: '{{total}}\u00a0بإعفاء',
+    absent: '{{total}}\u00a0في غياب',
+    teaching: '{{total}}\u00a0في حصة',
+    covering: '{{total}}\u00a0في انتظار آخر',
+    at_limit: '{{total}}\u00a0عند النصاب',
   },
   distribution: {
     title: 'توزيع الانتظار',

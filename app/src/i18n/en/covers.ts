@@ -1,6 +1,7 @@
 export const covers = {
   teacherName: '{{name}}',
-  load: '{{term}} this term, {{week}} this week',
+  // No-break spaces make a long line wrap at the comma.
+  load: '{{term}}\u00a0this\u00a0term, {{week}}\u00a0this\u00a0week',
   thisWeek: 'This week',
   thisTerm: 'This term',
   states: {
@@ -18,12 +19,12 @@ export const covers = {
     at_limit: 'At the limit',
   },
   exclusionCounts: {
-    inactive: '{{total}} disabled',
-    exempt: '{{total}} exempt',
-    absent: '{{total}} absent',
-    teaching: '{{total}} teaching',
-    covering: '{{total}} covering',
-    at_limit: '{{total}} at the limit',
+    inactive: '{{total}}\u00a0disabled',
+    exempt: '{{total}}\u00a0exempt',
+    absent: '{{total}}\u00a0absent',
+    teaching: '{{total}}\u00a0teaching',
+    covering: '{{total}}\u00a0covering',
+    at_limit: '{{total}}\u00a0at the limit',
   },
   distribution: {
     title: 'Cover distribution',

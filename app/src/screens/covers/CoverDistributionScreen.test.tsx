@@ -14,8 +14,10 @@ import type { Permission } from '../../hooks/profile';
 import { CoverDistributionScreen } from './CoverDistributionScreen';
 
 const proposedCover = buildCover(4, { proposal: buildProposal('Faisal') });
-const pressButton = async (name: string) =>
+
+async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 function renderPlan(
   covers: PlannedCover[],

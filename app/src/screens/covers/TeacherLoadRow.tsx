@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Chip, ProgressBar, Text } from '../../components';
+import { Avatar, Chip, ProgressBar, Text, Touchable } from '../../components';
 import type { TeacherLoad } from '../../hooks/covers';
 
 interface TeacherLoadRowProps {
@@ -13,11 +14,15 @@ interface TeacherLoadRowProps {
 
 export function TeacherLoadRow({ teacher, weeklyLimit, maxTermCount }: TeacherLoadRowProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { full_name, is_exempt, exempt_reason, week_count, term_count } = teacher;
   const exclusion = is_exempt ? 'exempt' : week_count >= weeklyLimit && 'at_limit';
 
   return (
-    <View className="flex-row items-center gap-3 py-3">
+    <Touchable
+      onPress={() => navigation.navigate('StaffDetail', { staffId: teacher.id })}
+      className="flex-row items-center gap-3 py-3"
+    >
       <Avatar name={full_name} tone={is_exempt ? 'info' : 'accent'} />
       <View className="flex-1 gap-1.5">
         <View className="flex-row items-center gap-2">
@@ -38,6 +43,6 @@ export function TeacherLoadRow({ teacher, weeklyLimit, maxTermCount }: TeacherLo
         </View>
         <ProgressBar label={full_name} progress={term_count / maxTermCount} />
       </View>
-    </View>
+    </Touchable>
   );
 }
