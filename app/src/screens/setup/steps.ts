@@ -34,7 +34,7 @@ export const SETUP_STEPS = [
     name: 'students',
     icon: GraduationCap,
     countField: 'student_count',
-    route: 'Import',
+    route: 'Students',
     permission: 'manage_students',
     importKind: 'students',
   },
