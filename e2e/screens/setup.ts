@@ -85,7 +85,10 @@ defineScreen<Schemas['TimetableWeek']>('timetable-editor', {
     teacher: openTeacherView,
     async clash(phone) {
       await findSlot(phone, 0, 1).click();
-      await chooseOption(phone, 'علوم');
+      await openPicker(phone, phone.t('common.labels.teacher'));
+      const busyLabel = phone.t('timetableEditor.busyWith', { classes: '' });
+      await phone.page.getByRole('checkbox', { name: busyLabel }).first().click();
+      await phone.getButton(phone.t('common.form.doneWithCount', { total: 2 })).click();
     },
     async availability(phone) {
       await findSlot(phone, 0, 1).click();

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, SectionHeader, SelectField, TimeField } from '../../components';
+import { Button, SectionHeader, SelectField } from '../../components';
 import { useFormat } from '../../utils';
-import { FieldGrid } from './FieldGrid';
+import { FieldGrid, ShortTimeField } from './FieldGrid';
 import { PeriodGenerator } from './PeriodGenerator';
 import { createNextPeriod, inferPattern, MAX_PERIOD_COUNT } from './periods';
 import { FULL_DAY, isShortDay, type ScheduleControl } from './scheduleForm';
@@ -36,12 +36,12 @@ export function PeriodFields({ control, isNew }: { control: ScheduleControl; isN
         const ordinal = formatPeriodOrdinal(index + 1);
         return (
           <FieldGrid key={id}>
-            <TimeField
+            <ShortTimeField
               control={control}
               name={`periods.${index}.start_time`}
               label={t('bells.periodStart', { ordinal })}
             />
-            <TimeField
+            <ShortTimeField
               control={control}
               name={`periods.${index}.end_time`}
               label={t('bells.periodEnd', { ordinal })}

@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Card, NumberField, SelectField, Text, TimeField, useZodForm } from '../../components';
+import { Card, NumberField, SelectField, Text, useZodForm } from '../../components';
 import type { PeriodTimes } from '../../hooks/calendar';
 import { i18n } from '../../i18n';
 import { fieldRules, useFormat } from '../../utils';
-import { FieldGrid } from './FieldGrid';
+import { FieldGrid, ShortTimeField } from './FieldGrid';
 import { generatePeriods, MAX_PERIOD_COUNT, type BellPattern } from './periods';
 
 const PERIOD_INDEXES = Array.from({ length: MAX_PERIOD_COUNT }, (_, offset) => offset + 1);
@@ -77,7 +77,7 @@ export function PeriodGenerator({ initialPattern, onGenerate }: PeriodGeneratorP
         {t('bells.generator')}
       </Text>
       <FieldGrid>
-        <TimeField control={control} name="firstBell" label={t('bells.firstBell')} />
+        <ShortTimeField control={control} name="firstBell" label={t('bells.firstBell')} />
         <SelectField
           control={control}
           name="periodCount"

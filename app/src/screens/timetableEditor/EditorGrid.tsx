@@ -9,6 +9,7 @@ import { getCategoryColor } from '../../theme';
 import { getFirstName, useFormat } from '../../utils';
 import { AddCell, EmptyCell, GridCell } from '../timetable/GridCell';
 import { PeriodGrid } from '../timetable/PeriodGrid';
+import { useLessonLabels } from '../timetable/useLessonLabels';
 import { useWeekLabels } from './useWeekLabels';
 import { getGridAxes, isSameTime, listDistinct, type WeekTime } from './week';
 
@@ -22,6 +23,7 @@ interface EditorGridProps {
 export function EditorGrid({ week, lessons, owner }: EditorGridProps) {
   const { t } = useTranslation();
   const { formatWeekday, formatShortClass, formatList } = useFormat();
+  const { formatRoom } = useLessonLabels();
   const labels = useWeekLabels(week);
   const navigation = useNavigation();
   const [jointLessons, setJointLessons] = useState<WeekLesson[]>([]);
@@ -53,7 +55,8 @@ export function EditorGrid({ week, lessons, owner }: EditorGridProps) {
         other.teacher_id === lesson.teacher_id &&
         other.class_id !== lesson.class_id,
     );
-    const note = warning ?? (isJoint ? t('timetableEditor.joint') : lesson.room);
+    const note =
+      warning ?? (isJoint ? t('timetableEditor.joint') : formatRoom(lesson, { short: true }));
     const [name = '', ...otherNames] = isClassView
       ? labels.listTeacherNames(slotLessons).map(getFirstName)
       : labels.listClasses(slotLessons).map(formatShortClass);
