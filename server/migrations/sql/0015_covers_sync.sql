@@ -104,18 +104,20 @@ BEGIN
   PERFORM app.publish('{covers}', 'read_covers', NULL);
   RETURN NULL;
 END $$;
-CREATE TRIGGER sync_inserted_dates AFTER INSERT ON teacher_absence
-  REFERENCING NEW TABLE AS changed_rows
-  FOR EACH STATEMENT EXECUTE FUNCTION internal.sync_absence_covers();
-CREATE TRIGGER sync_deleted_dates AFTER DELETE ON teacher_absence
-  REFERENCING OLD TABLE AS changed_rows
-  FOR EACH STATEMENT EXECUTE FUNCTION internal.sync_absence_covers();
-CREATE TRIGGER sync_old_dates AFTER UPDATE ON teacher_absence
-  REFERENCING OLD TABLE AS changed_rows
-  FOR EACH STATEMENT EXECUTE FUNCTION internal.sync_absence_covers();
-CREATE TRIGGER sync_new_dates AFTER UPDATE ON teacher_absence
-  REFERENCING NEW TABLE AS changed_rows
-  FOR EACH STATEMENT EXECUTE FUNCTION internal.sync_absence_covers();
+
+-- An update syncs both the dates that the absence had and those that it now has.
+DO $$
+DECLARE
+  event text[];
+BEGIN
+  FOREACH event SLICE 1 IN ARRAY '{{insert,new},{delete,old},{update,old},{update,new}}'::text[] LOOP
+    EXECUTE format($trigger$
+      CREATE TRIGGER sync_%1$s_%2$s AFTER %1$s ON teacher_absence
+      REFERENCING %2$s TABLE AS changed_rows
+      FOR EACH STATEMENT EXECUTE FUNCTION internal.sync_absence_covers()
+    $trigger$, VARIADIC event);
+  END LOOP;
+END $$;
 
 -- Runs at commit, so an edit of several statements withdraws no cover that it then needs again.
 -- A deferred trigger fires for each row; the setting limits the work to once for each school.
