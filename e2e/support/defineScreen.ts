@@ -14,6 +14,8 @@ interface ScreenDefinition<Body> {
   open?: Step;
   /** Matches the path of the screen's main GET request. Adds loading, error, forbidden, offline. */
   endpoint?: RegExp;
+  /** The method of that request, if it is not GET. */
+  method?: 'POST';
   /** Turns the endpoint's real response into one without data. Adds the empty state. */
   toEmpty?: (body: Body) => Body;
   /** Further states; each step runs on the ready screen. */
@@ -55,7 +57,7 @@ function createScenarios<Body>({ endpoint, toEmpty, states = {} }: ScreenDefinit
 
 /** Declares `screenshots/<name>.<state>.<language>.png` for each state of one screen. */
 export function defineScreen<Body>(name: string, definition: ScreenDefinition<Body>): void {
-  const { account, open, endpoint } = definition;
+  const { account, open, endpoint, method = 'GET' } = definition;
 
   for (const [state, { intercept, step }] of Object.entries(createScenarios(definition))) {
     for (const language of LANGUAGES) {
@@ -68,7 +70,7 @@ export function defineScreen<Body>(name: string, definition: ScreenDefinition<Bo
           );
         if (intercept) {
           await phone.page.route(isIntercepted, (route, request) =>
-            request.method() === 'GET' ? intercept(route) : route.fallback(),
+            request.method() === method ? intercept(route) : route.fallback(),
           );
         }
 

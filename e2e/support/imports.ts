@@ -1,0 +1,31 @@
+import type { Schemas } from '../../app/src/services/api/types';
+import type { Phone } from './Phone';
+
+type Row = (string | number)[];
+
+export const STUDENT_HEADER = ['رقم الطالب', 'اسم الطالب', 'رقم الصف', 'الفصل'];
+export const STAFF_HEADER = ['الاسم', 'البريد الإلكتروني', 'الدور'];
+export const FET_HEADER = ['Activity Id', 'Day', 'Hour', 'Students Sets', 'Subject', 'Teachers'];
+
+/** Chooses a CSV file of `rows` on the open import screen. */
+export async function chooseFile(phone: Phone, name: string, rows: Row[]): Promise<void> {
+  const buffer = Buffer.from(rows.map((row) => row.join(',')).join('\r\n'));
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.getButton(phone.t('imports.file.choose')).click();
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer });
+}
+
+export async function openPreview(phone: Phone, kind: Schemas['ImportKind'], rows: Row[]) {
+  await phone.navigate('Import', { kind });
+  await chooseFile(phone, `${kind}-1448.csv`, rows);
+  await phone.getText(phone.t('imports.preview.title')).waitFor();
+}
+
+export async function commitPreview(phone: Phone, kind: Schemas['ImportKind']): Promise<void> {
+  await phone.getButton(phone.t('imports.preview.commit')).click();
+  await phone.getText(phone.t(`imports.result.headings.${kind}`)).waitFor();
+}
+
+export function openPreviewTab(phone: Phone, name: string): Promise<void> {
+  return phone.page.getByRole('radio', { name, exact: true }).click();
+}
