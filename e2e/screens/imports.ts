@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 
-import type { Schemas } from '../../app/src/services/api/types';
 import { defineScreen } from '../support/defineScreen';
 import {
   chooseFile,
   commitPreview,
   FET_HEADER,
+  importRows,
   openPreview,
   openPreviewTab,
   STAFF_HEADER,
@@ -25,30 +25,38 @@ const TIMETABLE_ROWS = [
   [5, 'الاحد', 8, '1/أ+2/م', 'بدنية', 'سعد الحربي'],
 ];
 
-/** The school's list, with one student moved, one renamed, two added and the last ones left out. */
+const FIRST_NAMES = ['ريان', 'مهند', 'أنس', 'غسان', 'وليد', 'عادل', 'نبيل', 'سعود'];
+const FAMILY_NAMES = ['المالكي', 'الثبيتي', 'البقمي', 'الحازمي', 'السلمي', 'اليامي'];
+const STUDENT_ROWS = Array.from({ length: 48 }, (_, index) => ({
+  number: 1190000100 + index,
+  name: `${FIRST_NAMES[index % 8]} سعد ${FAMILY_NAMES[Math.floor(index / 8)]}`,
+  gradeCode: `0${7 + (index % 3)}25`,
+}));
+
+/** Previews a list in which 2 stored students are missing, 4 moved and 10 are new. */
 async function openStudentPreview(phone: Phone): Promise<void> {
-  const { items } = await phone.backend.request<Schemas['Page_StudentSummary_']>(
-    'principal',
-    'GET',
-    '/students?limit=200',
-  );
-  const rows = items.flatMap(({ student_no, full_name, school_class }, index) => {
-    if (!school_class) return [];
-    const name = index === 0 ? `${full_name} الثاني` : full_name;
-    const grade = index === 1 ? (school_class.grade % 3) + 7 : school_class.grade;
-    return [[student_no, name, `0${grade}25`, school_class.section]];
-  });
+  const buildRows = (getSection: (index: number) => string) =>
+    STUDENT_ROWS.map(({ number, name, gradeCode }, index) => [
+      number,
+      name,
+      gradeCode,
+      getSection(index),
+    ]);
+  const storedRows = buildRows(() => 'أ').slice(0, 38);
+  await importRows(phone.backend, 'emptySchoolPrincipal', 'students', [
+    STUDENT_HEADER,
+    ...storedRows,
+  ]);
   await openPreview(phone, 'students', [
     STUDENT_HEADER,
-    ['1190000001', 'ريان سعود المالكي', '0725', 'أ'],
-    ['1190000002', 'مهند عادل الثبيتي', '0825', 'ب'],
+    ...buildRows((index) => (index < 6 ? 'ب' : 'أ')).slice(2),
     ['', 'أنس وليد البقمي', '0825', 'ب'],
     ['1.19E+09', 'غسان نبيل الحازمي', '0925', 'أ'],
-    ...rows,
   ]);
 }
 
-const openMatches = (phone: Phone) => openPreviewTab(phone, phone.t('imports.preview.tabs.matches'));
+const openMatches = (phone: Phone) =>
+  openPreviewTab(phone, phone.t('imports.preview.tabs.matches'));
 
 async function editMatch(phone: Phone, name: RegExp): Promise<void> {
   await openMatches(phone);
@@ -66,7 +74,7 @@ defineScreen('import', {
 });
 
 defineScreen('import-preview', {
-  account: 'principal',
+  account: 'emptySchoolPrincipal',
   open: openStudentPreview,
   endpoint: /^\/imports\/.+\/preview$/,
   method: 'POST',

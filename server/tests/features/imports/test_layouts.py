@@ -2,6 +2,7 @@ import csv
 import json
 import subprocess
 import sys
+from pathlib import Path
 
 import pytest
 
@@ -79,6 +80,13 @@ def test_noor_guidance_file_is_read_from_its_second_sheet():
     content = build_workbook(
         [["وزارة التعليم"]], [[], ["", "Student Info Table"], [], header, cells]
     )
+
+    assert parse_rows("students", content) == [EXPECTED_STUDENT]
+
+
+def test_legacy_xls_workbook_is_read():
+    # The guidance layout, written with xlwt, with every number in a numeric cell.
+    content = Path(__file__).with_name("noor_guidance.xls").read_bytes()
 
     assert parse_rows("students", content) == [EXPECTED_STUDENT]
 
