@@ -96,6 +96,9 @@ test("a new school goes from the operator's command to a submitted sheet", async
   await teacherPhone.page.getByRole('radio', { name: markLabel, exact: true }).click();
   await teacherPhone.getButton(t('sheets.submit')).click();
 
-  await expect(phone.getButton(/كشوف الحصص/)).toContainText(`1${t('common.ofTotal', { total: 1 })}`);
+  const sheetsTile = phone.page
+    .getByRole('button')
+    .filter({ has: phone.getText(t('dashboard.sheets')) });
+  await expect(sheetsTile.getByText('1', { exact: true })).toBeVisible();
   await expect(phone.getText(/^\W*50%\W*$/).first()).toBeVisible();
 });

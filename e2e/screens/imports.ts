@@ -7,11 +7,11 @@ import {
   FET_HEADER,
   importRows,
   openPreview,
-  openPreviewTab,
   STAFF_HEADER,
   STUDENT_HEADER,
 } from '../support/imports';
 import type { Phone } from '../support/Phone';
+import { chooseOption } from '../support/setup';
 
 const WEEKDAYS = ['الاحد', 'الاثنين', 'الثلاثاء', 'الاربعاء', 'الخميس'];
 const TIMETABLE_ROWS = [
@@ -55,8 +55,7 @@ async function openStudentPreview(phone: Phone): Promise<void> {
   ]);
 }
 
-const openMatches = (phone: Phone) =>
-  openPreviewTab(phone, phone.t('imports.preview.tabs.matches'));
+const openMatches = (phone: Phone) => chooseOption(phone, phone.t('imports.preview.tabs.matches'));
 
 async function editMatch(phone: Phone, name: RegExp): Promise<void> {
   await openMatches(phone);
@@ -67,7 +66,7 @@ defineScreen('import', {
   account: 'principal',
   open: (phone) => phone.navigate('Import'),
   states: {
-    timetable: (phone) => openPreviewTab(phone, phone.t('imports.kinds.timetable')),
+    timetable: (phone) => chooseOption(phone, phone.t('imports.kinds.timetable')),
     error: (phone) => chooseFile(phone, 'كشف الطلاب.csv', [STUDENT_HEADER.slice(0, 2), [1, 'سعد']]),
     offline: (phone) => phone.setOffline(true),
   },
@@ -80,7 +79,7 @@ defineScreen('import-preview', {
   method: 'POST',
   states: {
     matches: openMatches,
-    errors: (phone) => openPreviewTab(phone, phone.t('imports.preview.tabs.errors', { total: 2 })),
+    errors: (phone) => chooseOption(phone, phone.t('imports.preview.tabs.errors', { total: 2 })),
   },
 });
 

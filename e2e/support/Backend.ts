@@ -55,6 +55,11 @@ export class Backend {
     return this.sendRequest<Body>(method, path, body, access_token);
   }
 
+  /** Runs the operator CLI on this database and returns its output. */
+  async runOperatorCommand(...args: string[]): Promise<string> {
+    return (await this.runCommand('operator', '--', ...args)).stdout;
+  }
+
   private async signIn(accountKey: AccountKey): Promise<Tokens> {
     const { email, password, mfa_secret } = getAccount(accountKey);
     const { access_token, refresh_token } = await this.sendRequest<Schemas['SignInResponse']>(
@@ -83,8 +88,9 @@ export class Backend {
     return (text ? JSON.parse(text) : undefined) as Body;
   }
 
-  private runCommand(...args: string[]) {
-    return promisify(execFile)(PYTHON_PATH, ['-m', 'dev', ...args, '--name', this.databaseName], {
+  private runCommand(command: string, ...args: string[]) {
+    const pythonArgs = ['-m', 'dev', command, '--name', this.databaseName, ...args];
+    return promisify(execFile)(PYTHON_PATH, pythonArgs, {
       cwd: SERVER_DIRECTORY,
     });
   }

@@ -48,7 +48,3 @@ export async function commitPreview(phone: Phone, kind: Schemas['ImportKind']): 
   await phone.getButton(phone.t('imports.preview.commit')).click();
   await phone.getText(phone.t(`imports.result.headings.${kind}`)).waitFor();
 }
-
-export function openPreviewTab(phone: Phone, name: string): Promise<void> {
-  return phone.page.getByRole('radio', { name, exact: true }).click();
-}

@@ -8,6 +8,7 @@ from typing import Annotated
 import typer
 import uvicorn
 
+from dawam.cli import cli as operator_cli
 from dawam.core.migration import upgrade_database
 from dawam.worker import run_worker
 from dev.api import NAME_VARIABLE
@@ -93,6 +94,15 @@ def serve_worker(name: NameOption = DEFAULT_NAME) -> None:
     """Run the worker with fake gateways, which print each mail and push."""
     environment = load_environment(name)
     run_worker(environment.settings, environment.gateways)
+
+
+@cli.command("operator")
+def run_operator_command(arguments: list[str], name: NameOption = DEFAULT_NAME) -> None:
+    """Run the operator CLI on the dev database. Put its arguments after `--`."""
+    environment = load_environment(name)
+    os.environ["MIGRATION_DATABASE_URL"] = build_database_url(name)
+    os.environ["ENCRYPTION_KEY"] = environment.secret
+    operator_cli(arguments, prog_name="dawam", obj=environment.gateways.clock)
 
 
 @cli.command("drop")

@@ -3,7 +3,7 @@
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import UTC, datetime
+from datetime import UTC
 from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
@@ -21,6 +21,7 @@ from dawam.features.mail.service import save_smtp_relay
 from dawam.features.operator import service
 from dawam.features.operator.errors import OperatorError
 from dawam.features.operator.schemas import AccountReset, NewSchool, OperatorCode
+from dawam.gateways.clock import Clock, SystemClock
 from dawam.gateways.mail import SmtpSecurity, SmtpSettings
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
@@ -76,6 +77,7 @@ def migrate_database() -> None:
 
 @cli.command()
 def create_school(
+    context: typer.Context,
     name: RequiredText,
     principal_name: RequiredText,
     principal_email: RequiredText,
@@ -91,7 +93,9 @@ def create_school(
             principal_name=principal_name,
             principal_email=principal_email,
         )
-        today = datetime.now(request.timezone).date()
+        # The dev entry point passes its own clock.
+        clock: Clock = context.obj or SystemClock()
+        today = clock.get_now().astimezone(request.timezone).date()
         school_id, issued = service.create_school(session, EncryptionSettings(), request, today)
     typer.echo(f"School: {school_id}")
     print_code(issued)

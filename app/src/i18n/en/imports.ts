@@ -106,7 +106,7 @@ export const imports = {
     unresolved: 'Not recognised: {{total}}',
     unresolvedHint: 'Choose the grade or class that each one means.',
     skippedHint: 'The other rows can be imported.',
-    guesses: 'Matched by a similar name: {{total}}',
+    guesses: 'Similar names: {{total}}',
     gradeCodes: 'Noor’s grade codes',
     stage: 'Check the school’s stage',
     reading: '{{text}} is {{meaning}}',
@@ -146,14 +146,8 @@ export const imports = {
     invitations: 'Invitations',
     mailedHint: 'Each code is being emailed too. They are shown here only once.',
     unmailedHint:
-      'Give each person their own code. Codes are shown only once; the staff page issues new ones.',
+      'Tap a name to share their code. Codes are shown only once; the staff page issues new ones.',
     code: 'Code: {{code}}',
-    mailed: 'By email',
-    codeWithheld: 'A counsellor’s code comes only by email or from the platform operator.',
-    copy: 'Copy the invitation of {{name}}',
-    copied: 'Invitation copied',
-    invitationText:
-      '{{name}}, your Dawam account is ready. In the app, tap “Forgot password?” and enter your code.\nEmail: {{email}}\nCode: {{code}}\nValid until: {{expiry}}',
   },
   rowErrors: {
     missing_value: 'The cell is empty.',

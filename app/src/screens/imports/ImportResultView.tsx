@@ -1,64 +1,38 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Avatar,
   Banner,
   Button,
-  Chip,
   EmptyState,
-  IconButton,
   List,
   ListRow,
   Screen,
   SectionHeader,
   Text,
-  useToast,
 } from '../../components';
 import type { ImportKind } from '../../hooks/imports';
 import type { Schemas } from '../../services/api/types';
-import { useAdapters } from '../../services/device/AdaptersContext';
-import { isolateLtr, useFormat } from '../../utils';
+import { isolateLtr } from '../../utils';
+import { IssuedCodeSheet } from '../staff/IssuedCodeSheet';
 import { CountSummary } from './CountSummary';
 import { ImportSteps } from './ImportSteps';
 
-function InvitationRow({ invitation }: { invitation: Schemas['ImportInvitation'] }) {
-  const { full_name: name, email, code, is_mailed } = invitation;
+type Invitation = Schemas['ImportInvitation'];
+
+function InvitationRow({ invitation, onPress }: { invitation: Invitation; onPress: () => void }) {
+  const { full_name, email, code } = invitation;
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
-  const { clipboard } = useAdapters();
-  const toast = useToast();
-  const rowProps = { leading: <Avatar name={name} />, title: name };
-
-  async function copyInvitation() {
-    const expiry = formatDateTime(invitation.expires_at);
-    await clipboard.copyText(t('imports.result.invitationText', { name, email, code, expiry }));
-    toast.showSuccess(t('imports.result.copied'));
-  }
-
-  if (!code) {
-    return is_mailed ? (
-      <ListRow
-        {...rowProps}
-        trailing={<Chip tone="success" label={t('imports.result.mailed')} />}
-      />
-    ) : (
-      <ListRow {...rowProps} subtitle={t('imports.result.codeWithheld')} />
-    );
-  }
+  const codeLine = code && t('imports.result.code', { code: isolateLtr(code) });
   return (
     <ListRow
-      {...rowProps}
-      subtitle={`${isolateLtr(email)}\n${t('imports.result.code', { code: isolateLtr(code) })}`}
-      action={
-        <IconButton
-          icon={Copy}
-          label={t('imports.result.copy', { name })}
-          onPress={copyInvitation}
-        />
-      }
+      leading={<Avatar name={full_name} />}
+      title={full_name}
+      subtitle={[isolateLtr(email), codeLine].filter(Boolean).join('\n')}
+      onPress={onPress}
     />
   );
 }
@@ -72,6 +46,7 @@ export function ImportResultView({ kind, result }: ImportResultViewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { invitations } = result;
+  const [openInvitation, setOpenInvitation] = useState<Invitation>();
   const noteCounts = [
     { key: 'imports.newClasses', total: result.new_class_count },
     { key: 'imports.newTeachers', total: result.new_teacher_count },
@@ -112,9 +87,19 @@ export function ImportResultView({ kind, result }: ImportResultViewProps) {
       <List
         items={invitations}
         getKey={(invitation) => invitation.staff_id}
-        renderItem={(invitation) => <InvitationRow invitation={invitation} />}
+        renderItem={(invitation) => (
+          <InvitationRow invitation={invitation} onPress={() => setOpenInvitation(invitation)} />
+        )}
         header={header}
       />
+      {openInvitation && (
+        <IssuedCodeSheet
+          issuedCode={openInvitation}
+          fullName={openInvitation.full_name}
+          email={openInvitation.email}
+          onClose={() => setOpenInvitation(undefined)}
+        />
+      )}
     </Screen>
   );
 }

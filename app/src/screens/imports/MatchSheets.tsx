@@ -11,12 +11,12 @@ import {
   useZodForm,
 } from '../../components';
 import type { Schemas } from '../../services/api/types';
-import { fieldRules, useFormat } from '../../utils';
-import { GRADES } from './importLabels';
+import { fieldRules } from '../../utils';
+import { useGradeOptions } from '../classes/useGradeOptions';
 
 const NEW_TEACHER = 'new';
 const classSchema = z.object({
-  grade: fieldRules.selection.transform(Number),
+  grade: z.number().nullable().pipe(z.number()),
   section: fieldRules.name,
 });
 
@@ -24,11 +24,6 @@ interface MatchSheetProps<Match, Value> {
   match: Match;
   onChange: (value: Value) => void;
   onClose: () => void;
-}
-
-function useGradeOptions() {
-  const { formatGrade } = useFormat();
-  return GRADES.map((grade) => ({ value: String(grade), label: formatGrade(grade) }));
 }
 
 export function GradeMatchSheet(props: MatchSheetProps<Schemas['GradeMatch'], number>) {
@@ -39,8 +34,8 @@ export function GradeMatchSheet(props: MatchSheetProps<Schemas['GradeMatch'], nu
       title={t('imports.matches.chooseGrade')}
       subtitle={t('imports.matches.inFile', { name: props.match.label })}
       options={useGradeOptions()}
-      value={String(props.match.grade)}
-      onChange={(grade) => props.onChange(Number(grade))}
+      value={props.match.grade}
+      onChange={props.onChange}
       onClose={props.onClose}
     />
   );
@@ -77,7 +72,7 @@ export function ClassMatchSheet({
   const { t } = useTranslation();
   const gradeOptions = useGradeOptions();
   const { control, handleSubmit } = useZodForm(classSchema, {
-    grade: String(school_class?.grade ?? ''),
+    grade: school_class?.grade ?? null,
     section: school_class?.section ?? '',
   });
   const submitClass = handleSubmit((values) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import type { ImportPreview } from '../../hooks/imports';
 import type { Schemas } from '../../services/api/types';
-import { isolateLtr, useFormat } from '../../utils';
+import { isolateLtr, isolateText, useFormat } from '../../utils';
 
 const LISTED_JOINT_LESSON_COUNT = 5;
 
@@ -78,7 +78,7 @@ export function PreviewNotices({ preview, onShowMatches, onShowErrors }: Preview
   const matchesAction = { label: t('imports.notices.review'), onPress: onShowMatches };
   const guessCount = preview.teachers.filter((match) => match.is_guess).length;
   const formatReading = (text: string, meaning: string) =>
-    t('imports.notices.reading', { text, meaning });
+    t('imports.notices.reading', { text: isolateText(text), meaning });
   const codeReadings = preview.grades.flatMap(({ label, grade }) =>
     grade && /^\d{3,4}$/.test(label) ? [formatReading(label, formatGrade(grade))] : [],
   );

@@ -19,8 +19,6 @@ export const STATUS_TONES = {
   unchanged: undefined,
 } as const;
 
-export const GRADES = Array.from({ length: 12 }, (_, index) => index + 1);
-
 export function countFileRows(counts: Schemas['ImportCounts']): number {
   return counts.new + counts.changed + counts.moved + counts.unchanged;
 }

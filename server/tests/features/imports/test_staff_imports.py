@@ -1,5 +1,3 @@
-import pytest
-
 from tests.support.factory import generate_email
 from tests.support.import_files import (
     STAFF_HEADER,
@@ -25,11 +23,6 @@ def get_email(user):
 
 def list_error_codes(user, *rows):
     return [error["code"] for error in preview_file(user, "staff", build_file(*rows))["errors"]]
-
-
-@pytest.fixture
-def principal(school):
-    return school.add_user("principal")
 
 
 def test_new_member_is_created_with_the_files_role(principal):

@@ -90,6 +90,8 @@ class StaffPlan:
         self.changes += [
             ImportedMember(status=ChangeStatus.MISSING, **member._asdict())
             for member in self.unlisted_members.values()
+            # Noor's report lists only teachers.
+            if member.role == Role.TEACHER
         ]
 
     def claim_member(self, row: StaffRow) -> Row[Any] | None:
