@@ -50,6 +50,13 @@ def test_importing_again_changes_nothing(principal):
     assert (result["counts"]["unchanged"], result["invitations"]) == (2, [])
 
 
+def test_teacher_created_by_choice_is_not_created_again(principal):
+    content = build_file(("بدر سعد", ""))
+    commit_file(principal, "staff", content, teachers={"بدر سعد": None})
+
+    assert preview_file(principal, "staff", content)["has_changes"] is False
+
+
 def test_teacher_created_by_a_timetable_gets_the_email_and_full_name(principal):
     timetable = build_csv([TIMETABLE_HEADER, ["Sunday", 1, "9-1", "علوم", "نايف"]])
     commit_file(principal, "timetable", timetable)

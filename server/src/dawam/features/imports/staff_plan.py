@@ -165,10 +165,9 @@ class StaffPlan:
             ImportInvitation.model_validate(dict(members[code.staff_id]) | dict(code))
             for code in codes
         ]
+        teacher_ids = {name: item.staff_id for name, item in self.matches.items() if item.staff_id}
         return ImportOutcome(
-            teacher_ids={
-                name: match.staff_id for name, match in self.matches.items() if match.staff_id
-            },
+            teacher_ids=teacher_ids | {member.full_name: member.id for member in self.new_members},
             invitations=sorted(invitations, key=lambda invitation: invitation.full_name),
         )
 
