@@ -4,6 +4,7 @@ import { version } from './package.json';
 import tokens from './src/theme/tokens.json';
 
 const APPLICATION_ID = 'app.dawam.staff';
+const CAMERA_PURPOSE = 'يستخدم دوام الكاميرا لالتقاط الصور ومسح رموز الاستئذان وأوراق الإجابة.';
 const FACE_ID_PURPOSE = 'يستخدم دوام بصمة الوجه لفتح قفل التطبيق. Dawam uses Face ID to unlock.';
 const { gradientStart, gradientEnd } = tokens.roles.deputy;
 
@@ -37,9 +38,13 @@ const config: ExpoConfig = {
   plugins: [
     '@react-native-community/datetimepicker',
     [
+      'expo-camera',
+      { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
       'expo-image-picker',
       {
-        cameraPermission: 'يستخدم دوام الكاميرا لالتقاط الصور ومسح رموز الاستئذان وأوراق الإجابة.',
+        cameraPermission: CAMERA_PURPOSE,
         photosPermission: 'يستخدم دوام الصور التي تختارها لملفات الطلاب والشواهد.',
         microphonePermission: false,
       },

@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '../../app/src/services/device/adapters';
 import { clock } from '../../app/src/services/device/clock';
 import { appSwitcher } from './appSwitcher';
 import { biometrics } from './biometrics';
+import { camera } from './camera';
 import { clipboard } from './clipboard';
 import { crashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
@@ -20,6 +21,7 @@ export function createBrowserAdapters(): DeviceAdapters {
   return {
     appSwitcher,
     biometrics,
+    camera,
     clipboard,
     clock,
     crashReporter,

@@ -43,7 +43,7 @@ export { useZodForm } from './form/useZodForm';
 export { Card } from './layout/Card';
 export { List } from './layout/List';
 export { ListCard } from './layout/ListCard';
-export { Screen } from './layout/Screen';
+export { BottomPaddingContext, Screen } from './layout/Screen';
 export { ScrollBody } from './layout/ScrollBody';
 export { SectionHeader } from './layout/SectionHeader';
 export { TabBar } from './layout/TabBar';

@@ -1,5 +1,6 @@
 import type { DeviceAdapters } from '../../src/services/device/adapters';
 import type { PickedFile } from '../../src/services/device/filePicker';
+import { createFakeCamera } from './camera';
 import { createFakeClock } from './clock';
 import { fakeDatePicker } from './datePicker';
 import { createFakeLinks } from './links';
@@ -13,6 +14,7 @@ export function createFakeAdapters() {
   return {
     appSwitcher: { setSnapshotHidden: jest.fn(async (_isHidden: boolean) => {}) },
     biometrics: { isEnrolled: jest.fn(async () => true), authenticate: jest.fn(async () => true) },
+    camera: createFakeCamera(),
     clipboard: { copyText: jest.fn(async (_text: string) => {}) },
     clock: createFakeClock(),
     crashReporter: { setRole: jest.fn(), reportError: jest.fn() },

@@ -17,6 +17,8 @@ export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
   /** The primary action, pinned above the keyboard, home indicator and tab bar. */
   footer?: ReactNode;
+  /** Drawn over the gradient and behind the header. */
+  background?: ReactNode;
   testID?: string;
 }
 
@@ -31,7 +33,7 @@ function TabBarScrim({ height, color }: { height: number; color: string }) {
   );
 }
 
-export function Screen({ children, footer, testID, ...headerProps }: ScreenProps) {
+export function Screen({ children, footer, background, testID, ...headerProps }: ScreenProps) {
   const { gradient } = useTheme();
   const insets = useSafeAreaInsets();
   const isTabScreen = useIsTabScreen();
@@ -40,6 +42,7 @@ export function Screen({ children, footer, testID, ...headerProps }: ScreenProps
   return (
     <View testID={testID} className="flex-1" style={{ paddingTop: insets.top + 8 }}>
       <LinearGradient colors={gradient} locations={[0, 0.6]} style={StyleSheet.absoluteFill} />
+      {background}
       {/* The keyboard covers the bottom clearance, so the offset removes it from the padding. */}
       <KeyboardAvoidingView
         behavior="padding"

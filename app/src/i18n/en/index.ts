@@ -6,6 +6,7 @@ export { audit } from './audit';
 export { auth } from './auth';
 export { bells } from './bells';
 export { calendarNames } from './calendarNames';
+export { camera } from './camera';
 export { classes } from './classes';
 export { common } from './common';
 export { covers } from './covers';

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import { appSwitcher } from './appSwitcher';
 import { biometrics } from './biometrics';
+import { camera } from './camera';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { createCrashReporter } from './crashReporter';
@@ -21,6 +22,7 @@ export function createDeviceAdapters() {
   return {
     appSwitcher,
     biometrics,
+    camera,
     clipboard,
     clock,
     crashReporter: createCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
