@@ -1,11 +1,13 @@
 from datetime import timedelta
 
-from sqlalchemy import func
+from sqlalchemy import func, text
 from sqlmodel import Session, select
 
 from dawam.core.database import SET_CONTEXT
 from dawam.features.schools.models import Assignment, AssignmentKind, StaffDetail
 from dev.demo.school import DemoSchool
+
+DISCARD_MAIL = text("DELETE FROM outbox_job WHERE school_id = :id AND kind = 'account_mail'")
 
 
 def seed_account_changes(session: Session, demo: DemoSchool) -> None:
@@ -24,5 +26,6 @@ def seed_account_changes(session: Session, demo: DemoSchool) -> None:
     session.flush()
     # No code matches this hash, so the invitation stays unused until a leader issues another.
     session.exec(select(func.internal.reset_password(invitee.id, "", None)))
+    connection.execute(DISCARD_MAIL, {"id": school_id})
 
     connection.execute(SET_CONTEXT, {"user_id": "", "school_id": "", "now": demo.now.isoformat()})

@@ -25,7 +25,7 @@ export const accounts = {
   },
   change: {
     title: 'Change password',
-    hint: 'Your other devices are signed out',
+    hint: 'Changing your password signs you out on your other devices.',
     saved: 'Your password was changed',
   },
   recovery: {
@@ -47,11 +47,6 @@ export const accounts = {
     setting: 'App lock',
     settingHint: 'Asks for your fingerprint or face at launch and after 5 minutes away',
     unavailable: 'Add a fingerprint or face in your phone’s settings to use the lock',
-  },
-  notifications: {
-    password_reset: 'Your password was reset',
-    mfa_reset: 'Your two-step verification was reset',
-    by: 'By {{name}}. If you did not ask for this, tell the principal.',
   },
   errors: {
     invalid_account_code:

@@ -4,11 +4,13 @@ import { normalizeDigits } from '../../utils';
 
 export const PASSWORD_MIN_LENGTH = 10;
 const PASSWORD_MAX_LENGTH = 200;
+// A code copied from the screen carries direction marks.
+const SEPARATORS = /[\s\u200e\u200f\u2066-\u2069-]/g;
 
 function createCodeRule(pattern: RegExp, error: () => string) {
   return z
     .string()
-    .transform((code) => normalizeDigits(code).replace(/[\s-]/g, ''))
+    .transform((code) => normalizeDigits(code).replace(SEPARATORS, ''))
     .pipe(z.string().regex(pattern, { error }));
 }
 

@@ -21,9 +21,9 @@ function CodeButtons({ email, code }: Activation) {
   const { clipboard, links } = useAdapters();
   const { school } = useProfile();
   const copy = useMutation({ mutationFn: () => clipboard.copyText(code), networkMode: 'always' });
-  const share = useMutation({ mutationFn: links.share, networkMode: 'always' });
   const link = buildActivationLink({ email, code });
   const message = t('staff.code.shareMessage', { school: school.name, email, code, link });
+  const share = useMutation({ mutationFn: () => links.share(message), networkMode: 'always' });
   const error = copy.error ?? share.error;
 
   return (
@@ -33,7 +33,7 @@ function CodeButtons({ email, code }: Activation) {
         <Button
           icon={Share}
           label={t('common.actions.share')}
-          onPress={() => share.mutate(message)}
+          onPress={share.mutate}
           className="flex-1"
         />
         <Button

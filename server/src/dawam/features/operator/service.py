@@ -86,10 +86,17 @@ def create_school(
     principal = StaffMember(
         school_id=school.id, full_name=request.principal_name, role=Role.PRINCIPAL
     )
-    keys = {"school_id": school.id, "staff_id": principal.id}
-    detail = StaffDetail(**keys, email=request.principal_email, language=request.language)
+    detail = StaffDetail(
+        school_id=school.id,
+        staff_id=principal.id,
+        email=request.principal_email,
+        language=request.language,
+    )
+    assignment = Assignment(
+        school_id=school.id, staff_id=principal.id, kind=AssignmentKind.STUDENT_AFFAIRS
+    )
     # The models declare no foreign keys, so the session does not order the inserts itself.
-    for row in (school, principal, detail, Assignment(**keys, kind=AssignmentKind.STUDENT_AFFAIRS)):
+    for row in (school, principal, detail, assignment):
         session.add(row)
         session.flush()
     add_default_year(session, school.id, today, request.language)
