@@ -62,7 +62,7 @@ defineScreen<Schemas['Page_AuditEntry_']>('audit-log', {
 defineScreen('staff-disabled', {
   account: 'principal',
   async open(phone) {
-    await openMember(({ status, subjects }) => status === 'no_login' && subjects.length > 0)(phone);
+    await openMember(({ status, subjects }) => status === 'pending' && subjects.length > 0)(phone);
     await confirmAction(phone, 'disable');
   },
 });
