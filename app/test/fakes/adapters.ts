@@ -13,7 +13,10 @@ import { createFakeSecureStorage } from './secureStorage';
 export function createFakeAdapters() {
   return {
     appSwitcher: { setSnapshotHidden: jest.fn(async (_isHidden: boolean) => {}) },
-    biometrics: { isEnrolled: jest.fn(async () => true), authenticate: jest.fn(async () => true) },
+    biometrics: {
+      isEnrolled: jest.fn(async (): Promise<boolean> => true),
+      authenticate: jest.fn(async (): Promise<boolean> => true),
+    },
     camera: createFakeCamera(),
     clipboard: { copyText: jest.fn(async (_text: string) => {}) },
     clock: createFakeClock(),
