@@ -11,6 +11,7 @@ export { classes } from './classes';
 export { common } from './common';
 export { covers } from './covers';
 export { dashboard } from './dashboard';
+export { grades } from './grades';
 export { home } from './home';
 export { imports } from './imports';
 export { media } from './media';
