@@ -1,5 +1,5 @@
 import type { Schemas } from '../../app/src/services/api/types';
-import { generateMfaCode } from '../../dev/accounts';
+import { enrolInMfa, submitNewPassword } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
   chooseFile,
@@ -27,22 +27,12 @@ const FILE_ROWS = {
 const findCode = (text: string) => CODE_PATTERN.exec(text)?.[0] ?? '';
 
 async function activateAccount(phone: Phone, email: string, code: string): Promise<void> {
-  const password = crypto.randomUUID();
   await phone.launch();
   await phone.getButton(phone.t('accounts.forgot.link')).click();
   await phone.getButton(phone.t('accounts.forgot.haveCode')).click();
   await phone.getField(phone.t('accounts.activate.code')).fill(code);
   await phone.getField(phone.t('common.labels.email')).fill(email);
-  await phone.getField(phone.t('accounts.newPassword')).fill(password);
-  await phone.getField(phone.t('accounts.repeatPassword')).fill(password);
-  await phone.getButton(phone.t('accounts.activate.submit')).click();
-}
-
-async function enrolInMfa(phone: Phone): Promise<void> {
-  const secret = (await phone.page.getByTestId('mfa-secret').innerText()).replace(/[^A-Z2-7]/g, '');
-  await phone.getField(phone.t('auth.mfa.totp.label')).fill(generateMfaCode(secret));
-  await phone.getButton(phone.t('auth.enrol.activate')).click();
-  await phone.getButton(phone.t('auth.recoveryCodes.continue')).click();
+  await submitNewPassword(phone);
 }
 
 async function addDefaultPeriods(phone: Phone): Promise<void> {
