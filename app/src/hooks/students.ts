@@ -20,7 +20,6 @@ interface StudentFilter {
 }
 
 const SEARCH_DELAY_MS = 120;
-const SEARCH_CACHE_MS = 60_000;
 const MAX_SEARCH_LENGTH = 200;
 const ROSTER_TOPICS = ['students', 'classes', 'sheets', 'attendance'];
 
@@ -39,7 +38,7 @@ export function useStudentSearch({ classId, isWithdrawn, isNamesOnly, ...filter 
       api.get(path, { query: { ...query, offset }, signal }),
     // Offline, the previous results would stay for good under the new text.
     keepsPreviousData: isOnline,
-    ...(search && { gcTime: SEARCH_CACHE_MS, meta: { persist: false } }),
+    meta: { persist: !search },
   });
 }
 

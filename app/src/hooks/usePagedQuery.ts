@@ -13,7 +13,6 @@ interface PagedQueryOptions<Item> {
   fetchPage: (offset: number, signal: AbortSignal) => Promise<Page<Item>>;
   enabled?: boolean;
   meta?: QueryMeta;
-  gcTime?: number;
   /** Shows the last key's items until those of a new key arrive. */
   keepsPreviousData?: boolean;
 }

@@ -68,7 +68,7 @@ function SearchResults({ search, onRecord }: SearchResultsProps) {
 
 export function LateArrivalsScreen() {
   const { t } = useTranslation();
-  const { formatPeriod } = useFormat();
+  const { formatPeriod, formatTime } = useFormat();
   const toast = useToast();
   const haptics = useHaptics();
   const today = useToday();
@@ -93,7 +93,14 @@ export function LateArrivalsScreen() {
   }
 
   return (
-    <Screen title={t('attendance.late.title')} subtitle={t('attendance.late.subtitle')}>
+    <Screen
+      title={t('attendance.late.title')}
+      subtitle={
+        arrivalTime
+          ? `${t('attendance.late.arrivalTime')}: ${formatTime(arrivalTime)}`
+          : t('attendance.late.subtitle')
+      }
+    >
       <SearchField value={search} onChange={setSearch} placeholder={t('students.search')} />
       {search.trim() ? (
         <SearchResults search={search} onRecord={recordStudent} />
