@@ -2,7 +2,6 @@
 import type { GrayImage, Point } from '../../app/src/services/omr';
 import { sampleImage } from '../../app/src/services/omr/geometry';
 import { PAGE } from '../../app/src/services/omr/layout';
-import { clamp } from '../../app/src/services/omr/statistics';
 import type { Transform } from './camera';
 import type { Conditions } from './conditions';
 import type { Random } from './random';
@@ -11,6 +10,8 @@ import { PIXELS_PER_MM } from './raster';
 const PAPER_LUMINANCE = 240;
 const TILE_SIZE_MM = 3;
 const CLUTTER_COUNT = 60;
+/** A prime, so that the repeating noise does not line up between rows. */
+const NOISE_PERIOD = 30_011;
 
 /** Clutter includes dark rings, which resemble the corner markers. */
 function paintClutter({ width, height, pixels }: GrayImage, random: Random): void {
@@ -45,10 +46,12 @@ export function paintPage(
 ): void {
   const contrast = (PAPER_LUMINANCE - inkLuminance) / 255;
   const rasterScale = PIXELS_PER_MM / photocopyScale;
+  const [centerX, centerY] = [PAGE.width / 2, PAGE.height / 2];
   const samplePrint = (xMm: number, yMm: number): number => {
-    const x = clamp((xMm - PAGE.width / 2) * rasterScale + page.width / 2, 0, page.width - 2);
-    const y = clamp((yMm - PAGE.height / 2) * rasterScale + page.height / 2, 0, page.height - 2);
-    return inkLuminance + contrast * sampleImage(page, x, y);
+    const x = (xMm - centerX) * rasterScale + page.width / 2;
+    const y = (yMm - centerY) * rasterScale + page.height / 2;
+    const isPrinted = x >= 0 && y >= 0 && x < page.width - 1 && y < page.height - 1;
+    return isPrinted ? inkLuminance + contrast * sampleImage(page, x, y) : PAPER_LUMINANCE;
   };
 
   const paintTile = (corner: Point): void => {
@@ -100,7 +103,8 @@ export function applyLighting(
   for (let y = 0; y < height; y++) {
     const rowExposure = exposure * (1 + gradient * (y - height / 2));
     for (let x = 0; x < width; x++) {
-      const shade = clamp(((x - shadow.x) * normalX + (y - shadow.y) * normalY) / penumbra, 0, 1);
+      const depth = (x - shadow.x) * normalX + (y - shadow.y) * normalY;
+      const shade = Math.min(1, Math.max(0, depth / penumbra));
       let light = rowExposure * (1 - shade * (1 - shadowTransmission));
       const bandDistance = Math.abs((x - band.x) * normalY - (y - band.y) * normalX);
       if (bandDistance < bandRadius) light *= bandTransmission;
@@ -118,8 +122,12 @@ export function applyLighting(
 export function addNoise({ pixels }: GrayImage, deviation: number, random: Random): void {
   // The difference of two uniform values has a standard deviation of 1 / sqrt(6).
   const amplitude = deviation * Math.sqrt(6);
+  const samples = Float32Array.from(
+    { length: NOISE_PERIOD },
+    () => amplitude * (random.getFraction() - random.getFraction()),
+  );
   const clampedPixels = new Uint8ClampedArray(pixels.buffer, pixels.byteOffset, pixels.length);
   for (let index = 0; index < pixels.length; index++) {
-    clampedPixels[index]! += amplitude * (random.getFraction() - random.getFraction());
+    clampedPixels[index]! += samples[index % NOISE_PERIOD]!;
   }
 }

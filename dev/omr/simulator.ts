@@ -34,14 +34,12 @@ export async function photographSheet(pdfPath: string, pageIndex: number, option
   const page = (await rasterizePdf(pdfPath))[pageIndex];
   if (!page) throw new RangeError(`${pdfPath} has no page at pageIndex ${pageIndex}`);
   const marks = options.answers.flatMap((answer, questionIndex) =>
-    [answer ?? []]
-      .flat()
-      .map((optionIndex): StudentMark => ({
-        questionIndex,
-        optionIndex,
-        shape: 'fill',
-        darkness: 0.8,
-      })),
+    [answer ?? []].flat().map((optionIndex): StudentMark => ({
+      questionIndex,
+      optionIndex,
+      shape: 'fill',
+      darkness: 0.8,
+    })),
   );
   const random = createRandom(options.seed);
   const filledPage = fillSheet(page, options, marks, random);

@@ -1,4 +1,4 @@
-import type { Projection } from './geometry';
+import { getDarkness, type Projection } from './geometry';
 import { BUBBLE_PITCH, BUBBLE_RADIUS, OPTION_COUNT, type QuestionRow } from './layout';
 import { estimatePaper, getMeanAt, PAPER_ESTIMATE_MARGIN, samplePatch } from './patch';
 import { getMean, getMedian, selectHighest } from './statistics';
@@ -11,8 +11,12 @@ export interface BubbleMeasurement {
   /** The mean of the darkest fifth of the inside, which a thin stroke raises. */
   stroke: number;
   outline: number;
-  /** The paper at the four diagonal corners; dark under a narrow shadow or a scribble. */
+  /** The paper at the four diagonal corners; dark under a scribble. */
   surround: number;
+  /** The darkest pair of opposite points outside the outline, which a narrow shadow crosses. */
+  crossing: number;
+  /** How much of the light a shadow's edge takes from one side of the bubble. */
+  shade: number;
 }
 
 const SAMPLES_PER_PITCH = 12;
@@ -39,6 +43,10 @@ const OUTLINE = listOffsets(BUBBLE_RADIUS - 0.2, BUBBLE_RADIUS + 0.25);
 const CORNERS = [-WIDTH - 1, -WIDTH + 1, WIDTH - 1, WIDTH + 1].map((diagonal) =>
   [5, 6].map((distance) => diagonal * distance),
 );
+/** One offset of each opposite pair, midway between adjacent bubbles. */
+const BOUNDARY = listOffsets(BUBBLE_PITCH / 2, BUBBLE_PITCH / 2 + 0.25).filter(
+  (offset) => offset > 0,
+);
 const ALIGNMENTS = listOffsets(0, (MAX_ALIGNMENT + 0.3) * STEP);
 
 /** Returns the index offset at which the outlines of the emptier half of the bubbles match best. */
@@ -51,13 +59,22 @@ function alignBubbles(darkness: Float32Array, centers: number[]): number {
   return ALIGNMENTS[matches.indexOf(Math.max(...matches))]!;
 }
 
-function measureBubble(darkness: Float32Array, center: number): BubbleMeasurement {
+function measureBubble(
+  darkness: Float32Array,
+  paper: Float32Array,
+  center: number,
+): BubbleMeasurement {
+  const cornerLuminances = CORNERS.map((offsets) => getMeanAt(paper, center, offsets));
   const inside = Float32Array.from(INSIDE, (offset) => darkness[center + offset]!).sort();
   return {
     fill: getMeanAt(darkness, center, INSIDE),
     stroke: getMean(Array.from(inside.subarray(Math.floor(inside.length * 0.8)))),
     outline: getMeanAt(darkness, center, OUTLINE),
     surround: getMedian(CORNERS.map((offsets) => getMeanAt(darkness, center, offsets))),
+    crossing: Math.max(
+      ...BOUNDARY.map((offset) => Math.min(darkness[center + offset]!, darkness[center - offset]!)),
+    ),
+    shade: getDarkness(Math.min(...cornerLuminances), Math.max(...cornerLuminances)),
   };
 }
 
@@ -86,5 +103,7 @@ export function measureBlock(
     ),
   );
   const alignment = alignBubbles(darkness, centers.flat());
-  return centers.map((row) => row.map((center) => measureBubble(darkness, center + alignment)));
+  return centers.map((row) =>
+    row.map((center) => measureBubble(darkness, paper, center + alignment)),
+  );
 }

@@ -8,11 +8,15 @@ export interface RowDecision {
   reason: FlagReason | null;
 }
 
-/** A bubble's darkness above an empty one's, where 1 is the printed ink. */
 interface Mark {
   optionIndex: number;
+  /** The darkness above an empty bubble's, where 1 is the printed ink. */
   fill: number;
-  stroke: number;
+  /** The darkness is concentrated, as in a tick, a cross or a partial fill. */
+  isStroke: boolean;
+  /** A shadow could account for the darkness. */
+  mayBeShadow: boolean;
+  isOnShadowEdge: boolean;
 }
 
 /** Fill levels, adapted to how dark this student's marks are. */
@@ -23,77 +27,103 @@ interface Thresholds {
   clear: number;
 }
 
-const MIN_FILL = 0.07;
-/** A second bubble this dark is too dark for an erasure, whatever the first one's fill. */
-const SUSPECT_FILL = 0.3;
-const SUSPECT_RATIO = 0.5;
-const DOUBLE_FILL = 0.45;
-const DOUBLE_RATIO = 0.7;
-/** The excess of `stroke` over `fill` that indicates a tick, a cross or a partial fill. */
-const SUSPECT_STROKE = 0.22;
+// The darkest trace that is taken for an erasure, and the lightest fill that never is.
+const ERASURE_FILL = 0.23;
+const CERTAIN_FILL = 0.33;
+const MIN_FILL = 0.06;
+const STRICT_CERTAIN_FILL = 0.45;
+const MAX_UNCERTAIN_SHARE = 0.15;
+const MIN_STROKE_EXCESS = 0.16;
+// The second darkest bubble's fill as a share of the darkest one's.
+const CONTESTED_RATIO = 0.48;
+const DOUBLE_RATIO = 0.55;
+const EQUAL_RATIO = 0.72;
+
+/** A paler photo is overexposed, and scaling it up would make faint marks look clear. */
+const MIN_INK_DARKNESS = 0.6;
+const MIN_EDGE_SHADE = 0.2;
 const MAX_SURROUND = 0.15;
 /** The share of the typical outline contrast under which glare may be hiding a mark. */
 const MIN_OUTLINE_SHARE = 0.4;
+const OUTLINE_NOISE = 0.02;
 
-/** Returns how much darker a bubble's outline is than the paper around it. */
-function getOutlineContrast({ outline, surround }: BubbleMeasurement): number {
-  return outline - surround;
+function selectEmptiest(row: BubbleMeasurement[]): BubbleMeasurement[] {
+  return selectHighest(row, 2, ({ fill }) => -fill);
 }
 
 /** Returns the typical empty bubble: the median of the two lightest of each row. */
 export function getEmptyBubble(rows: BubbleMeasurement[][]): BubbleMeasurement {
-  const bubbles = rows.flatMap((row) => selectHighest(row, 2, ({ fill }) => -fill));
+  const bubbles = rows.flatMap(selectEmptiest);
+  const getTypical = (key: keyof BubbleMeasurement) =>
+    getMedian(bubbles.map((bubble) => bubble[key]));
   return {
-    fill: getMedian(bubbles.map(({ fill }) => fill)),
-    stroke: getMedian(bubbles.map(({ stroke }) => stroke)),
-    outline: getMedian(bubbles.map(({ outline }) => outline)),
-    surround: getMedian(bubbles.map(({ surround }) => surround)),
+    fill: getTypical('fill'),
+    stroke: getTypical('stroke'),
+    outline: getTypical('outline'),
+    surround: getTypical('surround'),
+    crossing: getTypical('crossing'),
+    shade: getTypical('shade'),
   };
 }
 
 /** Returns the row's marks, darkest first. */
 function rankMarks(row: BubbleMeasurement[], empty: BubbleMeasurement, ink: number): Mark[] {
-  // Shadow changes blur and noise, so the row's own lightest bubbles are the better baseline.
-  const lightestFill = getMean(selectHighest(row, 2, ({ fill }) => -fill).map(({ fill }) => fill));
-  const baseline = clamp(lightestFill, empty.fill - 0.05, empty.fill + 0.05);
-  const marks = row.map(({ fill, stroke }, optionIndex) => ({
-    optionIndex,
-    fill: (fill - baseline) / (ink - baseline),
-    stroke: (stroke - baseline - (empty.stroke - empty.fill)) / (ink - baseline),
-  }));
+  // Noise varies with the light, so the row's own empty bubbles are the better baseline.
+  const rowBaseline = getMean(selectEmptiest(row).map(({ fill }) => fill));
+  const baseline = clamp(rowBaseline, empty.fill - 0.05, empty.fill + 0.03);
+  const range = Math.max(ink, MIN_INK_DARKNESS) - baseline;
+  const marks = row.map((bubble, optionIndex) => {
+    const darkness = bubble.fill - baseline;
+    const strokeExcess = bubble.stroke - bubble.fill - (empty.stroke - empty.fill);
+    // Where a mark touches a shadow's edge, part of it is taken for the shadow.
+    const fill = darkness / range / (1 - 0.3 * bubble.shade);
+    return {
+      optionIndex,
+      fill,
+      isOnShadowEdge: bubble.shade > MIN_EDGE_SHADE,
+      isStroke: fill > MIN_FILL && strokeExcess / range > MIN_STROKE_EXCESS,
+      mayBeShadow:
+        darkness < 0.55 * bubble.shade ||
+        bubble.crossing - empty.crossing > 0.5 * darkness ||
+        bubble.surround - empty.surround > 0.4 * darkness,
+    };
+  });
   return selectHighest(marks, marks.length, ({ fill }) => fill);
 }
 
 function getThresholds(darkestFills: number[]): Thresholds {
   const fills = darkestFills.filter((fill) => fill > MIN_FILL);
-  // A few faint marks alone could all be erasures, so they must not lower the clear level.
-  const hasEvidence = fills.length >= Math.max(4, darkestFills.length / 2);
   const typicalFill = getQuantile(fills, 0.6);
+  // A few faint marks could all be erasures, so they must not lower the clear level.
+  const hasEvidence = fills.length >= Math.max(4, darkestFills.length / 2);
   return {
-    marked: clamp(0.45 * typicalFill, MIN_FILL, 0.22),
-    clear: hasEvidence ? clamp(0.65 * typicalFill, 0.2, 0.36) : 0.36,
+    marked: clamp(0.5 * typicalFill, MIN_FILL, ERASURE_FILL),
+    clear: hasEvidence ? clamp(0.65 * typicalFill, ERASURE_FILL, CERTAIN_FILL) : CERTAIN_FILL,
   };
 }
 
-function decideRow([first, ...others]: Mark[], { marked, clear }: Thresholds): RowDecision {
-  const isStroke = ({ fill, stroke }: Mark) => stroke - fill > SUSPECT_STROKE;
-  const { fill, optionIndex } = first!;
-  const secondFill = others[0]!.fill;
-  if (fill < marked && !isStroke(first!)) return { answer: null, reason: 'blank' };
-  if (secondFill >= clamp(DOUBLE_RATIO * fill, marked, DOUBLE_FILL)) {
+function decideRow(marks: Mark[], { marked, clear }: Thresholds): RowDecision {
+  const [first, second] = marks as [Mark, Mark];
+  if (first.fill < marked && !first.isStroke) return { answer: null, reason: 'blank' };
+
+  const doubleFill = clamp(DOUBLE_RATIO * first.fill, ERASURE_FILL, CERTAIN_FILL);
+  if (second.fill >= Math.min(doubleFill, EQUAL_RATIO * first.fill)) {
     return { answer: null, reason: 'double' };
   }
   const isContested =
-    secondFill >= Math.min(SUSPECT_FILL, SUSPECT_RATIO * fill) || others.some(isStroke);
-  return { answer: optionIndex, reason: fill < clear || isContested ? 'uncertain' : null };
+    second.fill >= Math.min(ERASURE_FILL, CONTESTED_RATIO * first.fill) ||
+    marks.slice(1).some((mark) => mark.isStroke || (mark.isOnShadowEdge && mark.fill > MIN_FILL));
+  const isCertain = first.fill >= clear && !first.mayBeShadow && !isContested;
+  return { answer: first.optionIndex, reason: isCertain ? null : 'uncertain' };
 }
 
-/** Returns false when glare, a narrow shadow, an object or misalignment affects the row. */
+/** Returns false when glare, an object, a scribble or misalignment affects the row. */
 function isRowVisible(row: BubbleMeasurement[], empty: BubbleMeasurement): boolean {
+  const minimumContrast = MIN_OUTLINE_SHARE * (empty.outline - empty.surround) - OUTLINE_NOISE;
   return row.every(
-    (bubble) =>
-      getOutlineContrast(bubble) >= MIN_OUTLINE_SHARE * getOutlineContrast(empty) &&
-      bubble.surround - empty.surround <= Math.max(MAX_SURROUND, 0.3 * bubble.fill),
+    ({ fill, outline, surround }) =>
+      outline - surround >= minimumContrast &&
+      surround - empty.surround <= Math.max(MAX_SURROUND, 0.3 * fill),
   );
 }
 
@@ -102,8 +132,17 @@ export function classifyRows(rows: BubbleMeasurement[][], inkDarkness: number): 
   const empty = getEmptyBubble(rows);
   const rankedRows = rows.map((row) => rankMarks(row, empty, inkDarkness));
   const thresholds = getThresholds(rankedRows.map((marks) => marks[0]!.fill));
-  return rankedRows.map((marks, index) => {
+  const decisions = rankedRows.map((marks, index): RowDecision => {
     const decision = decideRow(marks, thresholds);
     return isRowVisible(rows[index]!, empty) ? decision : { ...decision, reason: 'uncertain' };
+  });
+
+  // Many doubtful rows mean faint marks or a poor photo, where a trace may be an answer.
+  const uncertainCount = decisions.filter(({ reason }) => reason === 'uncertain').length;
+  if (uncertainCount <= MAX_UNCERTAIN_SHARE * rows.length) return decisions;
+  return decisions.map(({ answer, reason }, index) => {
+    const [first, second] = rankedRows[index] as [Mark, Mark];
+    const isBeyondDoubt = first.fill >= STRICT_CERTAIN_FILL && second.fill < MIN_FILL;
+    return { answer, reason: reason ?? (isBeyondDoubt ? null : 'uncertain') };
   });
 }

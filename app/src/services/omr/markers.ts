@@ -11,10 +11,11 @@ export interface Marker extends Point {
 }
 
 /** Radii of the ring's centre line, from a page of a quarter of the frame to one that fills it. */
-const PROBE_RADII = [4.5, 6, 8, 11, 15, 20, 27];
-const MAX_RING_BRIGHTNESS_RATIO = 0.8;
-const MAX_SEED_COUNT = 250;
-const MAX_MARKER_COUNT = 14;
+const PROBE_RADII = [4, 5, 6.5, 8.5, 11, 15, 20, 27];
+const MAX_RING_BRIGHTNESS_RATIO = 0.87;
+const MAX_SEED_COUNT = 800;
+const MAX_RING_COUNT = 80;
+const MAX_MARKER_COUNT = 16;
 const MIN_MARKER_SCORE = 0.12;
 
 const RAYS = listCirclePoints(16, 1);
@@ -35,7 +36,7 @@ function findSeeds({ width, height, pixels }: GrayImage, radius: number): Marker
     const rowEnd = (y + 1) * width - margin;
     for (let index = y * width + margin; index < rowEnd; index += stride) {
       const center = pixels[index]!;
-      const limit = center * MAX_RING_BRIGHTNESS_RATIO - 3;
+      const limit = center * MAX_RING_BRIGHTNESS_RATIO - 2;
       if (pixels[index + firstOffset]! > limit) continue;
 
       let brightest = 0;
@@ -121,7 +122,7 @@ function removeOverlaps(markers: Marker[], maxCount: number): Marker[] {
 export function findMarkers(image: GrayImage): Marker[] {
   const getScore = (marker: Marker) => marker.score;
   const seeds = PROBE_RADII.flatMap((radius) => findSeeds(image, radius));
-  const rings = removeOverlaps(selectHighest(seeds, MAX_SEED_COUNT, getScore), MAX_SEED_COUNT / 4)
+  const rings = removeOverlaps(selectHighest(seeds, MAX_SEED_COUNT, getScore), MAX_RING_COUNT)
     .map((seed) => fitRing(image, fitRing(image, seed, seed.radius), seed.radius))
     .filter((ring) => ring.score >= MIN_MARKER_SCORE);
   return removeOverlaps(selectHighest(rings, rings.length, getScore), MAX_MARKER_COUNT);

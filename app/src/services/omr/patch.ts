@@ -48,29 +48,52 @@ export function getMeanAt(values: Float32Array, index: number, offsets: readonly
   return sum / count;
 }
 
-/** Applying these shifts in turn covers a run of 14 values. */
-const WINDOW_SHIFTS = [1, 2, 4, 6];
 /** Values nearer than this to a patch's edge have no valid paper estimate. */
-export const PAPER_ESTIMATE_MARGIN = 13;
+export const PAPER_ESTIMATE_MARGIN = 12;
 
-/**
- * Returns the luminance that the patch would have without marks: its morphological closing by a
- * square of 14 values. Unlike a blur, a closing keeps the edge of a shadow sharp.
- */
-export function estimatePaper({ width, values }: Patch): Float32Array {
-  const paper = values.slice();
-  const length = paper.length;
-  const shifts = [...WINDOW_SHIFTS, ...WINDOW_SHIFTS.map((shift) => shift * width)];
+/** Returns the morphological closing of `values` by the line that `shifts` span in turn. */
+function closeAlongLine(values: Float32Array, shifts: number[]): Float32Array {
+  const closed = values.slice();
+  const length = closed.length;
   for (const shift of shifts) {
     for (let index = 0, end = length - shift; index < end; index++) {
-      const other = paper[index + shift]!;
-      if (other > paper[index]!) paper[index] = other;
+      const other = closed[index + shift]!;
+      if (other > closed[index]!) closed[index] = other;
     }
   }
   for (const shift of shifts) {
     for (let index = length - 1; index >= shift; index--) {
-      const other = paper[index - shift]!;
-      if (other < paper[index]!) paper[index] = other;
+      const other = closed[index - shift]!;
+      if (other < closed[index]!) closed[index] = other;
+    }
+  }
+  return closed;
+}
+
+/** Steps of about two values in eight directions; six of them are longer than a bubble. */
+const LINE_STEPS: Point[] = [
+  { x: 2, y: 0 },
+  { x: 2, y: 1 },
+  { x: 2, y: 2 },
+  { x: 1, y: 2 },
+  { x: 0, y: 2 },
+  { x: -1, y: 2 },
+  { x: -2, y: 2 },
+  { x: -2, y: 1 },
+];
+
+/**
+ * Returns the luminance that the patch would have without marks: the brightest of its closings
+ * along lines. Unlike a blur, this keeps a shadow's edge sharp, and the line along the edge still
+ * removes a mark that touches the shadow.
+ */
+export function estimatePaper({ width, values }: Patch): Float32Array {
+  const paper = new Float32Array(values.length);
+  for (const { x, y } of LINE_STEPS) {
+    const shift = y * width + x;
+    const closed = closeAlongLine(values, [shift, 2 * shift, 3 * shift]);
+    for (let index = 0, end = paper.length; index < end; index++) {
+      if (closed[index]! > paper[index]!) paper[index] = closed[index]!;
     }
   }
   return paper;

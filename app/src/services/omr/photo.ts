@@ -3,9 +3,9 @@ import { decode } from 'jpeg-js';
 import type { GrayImage, Size } from './types';
 
 /** Decoding time grows with the pixel count, so the resize target is an area. */
-export const SCAN_PIXEL_COUNT = 1_080_000;
+export const SCAN_PIXEL_COUNT = 940_000;
 /** From 0 to 1, as expo-image-manipulator takes it. */
-export const SCAN_JPEG_QUALITY = 0.8;
+export const SCAN_JPEG_QUALITY = 0.75;
 
 const MAX_MEGAPIXELS = 4;
 

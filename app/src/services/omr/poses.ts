@@ -2,13 +2,14 @@ import {
   createHomography,
   getAreaScale,
   getDarkness,
+  getDistance,
   samplePage,
   type Projection,
 } from './geometry';
-import { MARKER_CENTERS, MARKER_OUTER_RADIUS, ORIENTATION_BAR } from './layout';
+import { MARKER_CENTERS, MARKER_OUTER_RADIUS, ORIENTATION_BAR, REGISTRATION_MARKS } from './layout';
 import type { Marker } from './markers';
 import { getMean, selectHighest } from './statistics';
-import type { GrayImage } from './types';
+import type { GrayImage, Point } from './types';
 
 /** One way in which a flat page could lie in the photo. */
 export interface Pose {
@@ -17,10 +18,14 @@ export interface Pose {
   score: number;
 }
 
-const MAX_QUADRILATERAL_COUNT = 12;
+const MAX_QUADRILATERAL_COUNT = 40;
 const MAX_POSE_COUNT = 8;
 /** The largest factor between a marker's measured radius and the one that a pose predicts. */
 const MAX_SIZE_RATIO = 1.45;
+
+const CORNER_MARKS = REGISTRATION_MARKS.filter((mark) =>
+  MARKER_CENTERS.some((corner) => getDistance(corner, mark) < 15),
+);
 
 function listCombinations<Item>(items: Item[], size: number): Item[][] {
   if (size === 1) return items.map((item) => [item]);
@@ -31,7 +36,7 @@ function listCombinations<Item>(items: Item[], size: number): Item[][] {
 
 function hasSimilarSizes(markers: Marker[]): boolean {
   const radii = markers.map((marker) => marker.radius);
-  return Math.max(...radii) < 2.5 * Math.min(...radii);
+  return Math.max(...radii) < 3 * Math.min(...radii);
 }
 
 function sortClockwise(markers: Marker[]): Marker[] {
@@ -51,14 +56,21 @@ function getSizeRatio(corners: Marker[]): number {
   return Math.max(...ratios);
 }
 
-function measureOrientationBar(image: GrayImage, project: Projection): number {
-  const { center, width } = ORIENTATION_BAR;
+/** Returns how much darker `center` is than the points `distance` to its left and right. */
+function measureFeature(image: GrayImage, project: Projection, center: Point, distance: number) {
   const sampleAt = (offset: number) =>
     samplePage(image, project, { x: center.x + offset, y: center.y });
-  return getDarkness(sampleAt(0), Math.min(sampleAt(-width), sampleAt(width)));
+  return Math.max(0, getDarkness(sampleAt(0), Math.min(sampleAt(-distance), sampleAt(distance))));
 }
 
-/** Returns the poses that fit four of `markers`, with the best match of the orientation bar first. */
+/** Scores the features that are close enough to a marker for curl not to move them. */
+function scoreFeatures(image: GrayImage, project: Projection): number {
+  const markDarknesses = CORNER_MARKS.map((mark) => measureFeature(image, project, mark, 4));
+  const { center, width } = ORIENTATION_BAR;
+  return 2 * getMean(markDarknesses) + measureFeature(image, project, center, width);
+}
+
+/** Returns the poses that fit four of `markers`, likeliest first. */
 export function listPoses(image: GrayImage, markers: Marker[]): Pose[] {
   const quadrilaterals = listCombinations(markers, 4)
     .filter(hasSimilarSizes)
@@ -72,13 +84,12 @@ export function listPoses(image: GrayImage, markers: Marker[]): Pose[] {
 
   const poses: Pose[] = [];
   const likeliest = selectHighest(quadrilaterals, MAX_QUADRILATERAL_COUNT, ({ score }) => score);
-  for (const { corners, score } of likeliest) {
+  for (const { corners } of likeliest) {
     for (const isMirrored of [false, true]) {
       const ordered = isMirrored ? [...corners].reverse() : corners;
       for (let first = 0; first < 4; first++) {
         const project = createHomography([...ordered.slice(first), ...ordered.slice(0, first)]);
-        const barDarkness = Math.max(0, measureOrientationBar(image, project));
-        poses.push({ project, isMirrored, score: score + barDarkness });
+        poses.push({ project, isMirrored, score: scoreFeatures(image, project) });
       }
     }
   }

@@ -6,7 +6,8 @@ import { getMedian, getQuantile } from './statistics';
 import type { GrayImage, RejectionCode } from './types';
 
 const MIN_PAPER_LUMINANCE = 40;
-const MIN_CERTAIN_MARKER_SCORE = 0.4;
+const SHARP_MARKER_SCORE = 0.55;
+const BLURRED_MARKER_SCORE = 0.3;
 const MIN_OUTLINE_CONTRAST = 0.025;
 const LUMINANCE_SAMPLE_COUNT = 500;
 
@@ -22,7 +23,9 @@ export function isTooDark({ pixels }: GrayImage): boolean {
 /** Returns the likeliest reason why `markers` did not lead to a page. */
 export function explainMissingSheet(image: GrayImage, markers: Marker[]): RejectionCode {
   if (isTooDark(image)) return 'too_dark';
-  return markers.some(({ score }) => score >= MIN_CERTAIN_MARKER_SCORE) ? 'cropped' : 'no_sheet';
+  const countMarkers = (minimum: number) => markers.filter(({ score }) => score >= minimum).length;
+  if (countMarkers(SHARP_MARKER_SCORE) >= 1) return 'cropped';
+  return countMarkers(BLURRED_MARKER_SCORE) >= 3 ? 'too_blurred' : 'no_sheet';
 }
 
 /** Returns the darkness of the corner markers, which haze and a pale print reduce. */

@@ -1,0 +1,22 @@
+import { expect, test } from '@playwright/test';
+
+import { evaluateReader } from '../../dev/omr/evaluation';
+
+test('300 typical photos: 99% are exact and none is wrong without a flag', async () => {
+  const { seeds, singleMarkCount, flaggedSingleMarkCount } = await evaluateReader(
+    0,
+    300,
+    'typical',
+  );
+
+  expect(seeds.wrong).toEqual([]);
+  expect(seeds.exact.length).toBeGreaterThanOrEqual(297);
+  expect(flaggedSingleMarkCount / singleMarkCount).toBeLessThan(0.01);
+});
+
+test('60 harsh photos: none is wrong without a flag or a rejection', async () => {
+  const { seeds } = await evaluateReader(1000, 60, 'harsh');
+
+  expect(seeds.wrong).toEqual([]);
+  expect(seeds.rejected.length).toBeLessThan(40);
+});
