@@ -77,6 +77,12 @@ for (const [name, marks, expectedAnswer, expectedReason] of FIRST_ROWS) {
   });
 }
 
+test('lists both options of a double mark', async () => {
+  const photo = await takePhoto({}, [createMark(0, 3), createMark(0, 1), ...LATER_MARKS]);
+
+  expect(await readPhoto(photo)).toMatchObject({ flags: [{ index: 0, optionIndexes: [1, 3] }] });
+});
+
 test('flags every question of an unfilled sheet as blank', async () => {
   expect(await readPhoto(await takePhoto({}, []))).toMatchObject({
     answers: ANSWERS.map(() => null),

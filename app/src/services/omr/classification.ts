@@ -6,6 +6,7 @@ import type { FlagReason } from './types';
 export interface RowDecision {
   answer: number | null;
   reason: FlagReason | null;
+  optionIndexes: number[];
 }
 
 interface Mark {
@@ -102,19 +103,36 @@ function getThresholds(darkestFills: number[]): Thresholds {
   };
 }
 
-function decideRow(marks: Mark[], { marked, clear }: Thresholds): RowDecision {
-  const [first, second] = marks as [Mark, Mark];
-  if (first.fill < marked && !first.isStroke) return { answer: null, reason: 'blank' };
+function listOptions(marks: Mark[]): number[] {
+  return marks.map((mark) => mark.optionIndex).sort();
+}
 
-  const doubleFill = clamp(DOUBLE_RATIO * first.fill, ERASURE_FILL, CERTAIN_FILL);
-  if (second.fill >= Math.min(doubleFill, EQUAL_RATIO * first.fill)) {
-    return { answer: null, reason: 'double' };
+function decideRow(marks: Mark[], { marked, clear }: Thresholds): RowDecision {
+  const [first, ...others] = marks as [Mark, ...Mark[]];
+  if (first.fill < marked && !first.isStroke) {
+    return { answer: null, reason: 'blank', optionIndexes: [] };
   }
-  const isContested =
-    second.fill >= Math.min(ERASURE_FILL, CONTESTED_RATIO * first.fill) ||
-    marks.slice(1).some((mark) => mark.isStroke || (mark.isOnShadowEdge && mark.fill > MIN_FILL));
-  const isCertain = first.fill >= clear && !first.mayBeShadow && !isContested;
-  return { answer: first.optionIndex, reason: isCertain ? null : 'uncertain' };
+
+  const doubleFill = Math.min(
+    clamp(DOUBLE_RATIO * first.fill, ERASURE_FILL, CERTAIN_FILL),
+    EQUAL_RATIO * first.fill,
+  );
+  const doubles = others.filter(({ fill }) => fill >= doubleFill);
+  if (doubles.length > 0) {
+    return { answer: null, reason: 'double', optionIndexes: listOptions([first, ...doubles]) };
+  }
+
+  const contestedFill = Math.min(ERASURE_FILL, CONTESTED_RATIO * first.fill);
+  const contenders = others.filter(
+    ({ fill, isStroke, isOnShadowEdge }) =>
+      fill >= contestedFill || isStroke || (isOnShadowEdge && fill > MIN_FILL),
+  );
+  const isCertain = first.fill >= clear && !first.mayBeShadow && contenders.length === 0;
+  return {
+    answer: first.optionIndex,
+    reason: isCertain ? null : 'uncertain',
+    optionIndexes: listOptions([first, ...contenders]),
+  };
 }
 
 /** Returns false when glare, an object, a scribble or misalignment affects the row. */
@@ -140,9 +158,9 @@ export function classifyRows(rows: BubbleMeasurement[][], inkDarkness: number): 
   // Many doubtful rows mean faint marks or a poor photo, where a trace may be an answer.
   const uncertainCount = decisions.filter(({ reason }) => reason === 'uncertain').length;
   if (uncertainCount <= MAX_UNCERTAIN_SHARE * rows.length) return decisions;
-  return decisions.map(({ answer, reason }, index) => {
+  return decisions.map((decision, index) => {
     const [first, second] = rankedRows[index] as [Mark, Mark];
     const isBeyondDoubt = first.fill >= STRICT_CERTAIN_FILL && second.fill < MIN_FILL;
-    return { answer, reason: reason ?? (isBeyondDoubt ? null : 'uncertain') };
+    return { ...decision, reason: decision.reason ?? (isBeyondDoubt ? null : 'uncertain') };
   });
 }

@@ -5,7 +5,10 @@ import type { Marker } from './markers';
 import { getMedian, getQuantile } from './statistics';
 import type { GrayImage, RejectionCode } from './types';
 
-const MIN_PAPER_LUMINANCE = 40;
+/** Under this, darkness is the likeliest cause of a failed read. */
+const DIM_LUMINANCE = 40;
+/** Under this, JPEG's quantisation can erase a light mark. */
+const MIN_READABLE_LUMINANCE = 12;
 const SHARP_MARKER_SCORE = 0.55;
 const BLURRED_MARKER_SCORE = 0.3;
 const MIN_OUTLINE_CONTRAST = 0.025;
@@ -17,7 +20,7 @@ export function isTooDark({ pixels }: GrayImage): boolean {
     // Steps of the golden ratio spread the samples over rows and columns at any image size.
     (_, index) => pixels[Math.floor(((index * 0.618034) % 1) * pixels.length)] ?? 0,
   );
-  return getQuantile(samples, 0.9) < MIN_PAPER_LUMINANCE;
+  return getQuantile(samples, 0.9) < DIM_LUMINANCE;
 }
 
 /** Returns the likeliest reason why `markers` did not lead to a page. */
@@ -28,17 +31,23 @@ export function explainMissingSheet(image: GrayImage, markers: Marker[]): Reject
   return countMarkers(BLURRED_MARKER_SCORE) >= 3 ? 'too_blurred' : 'no_sheet';
 }
 
-/** Returns the darkness of the corner markers, which haze and a pale print reduce. */
-export function measureInkDarkness(image: GrayImage, project: Projection): number {
+/** Measures the corner markers and the paper around them. Haze and a pale print lower the ink. */
+export function measureExposure(image: GrayImage, project: Projection) {
   const ringRadius = (MARKER_INNER_RADIUS + MARKER_OUTER_RADIUS) / 2;
-  const darknesses = MARKER_CENTERS.flatMap((center) =>
-    listCirclePoints(4, ringRadius, Math.PI / 4).map(({ x, y }) => {
-      const ink = samplePage(image, project, { x: center.x + x, y: center.y + y });
-      const paper = samplePage(image, project, { x: center.x + 2 * x, y: center.y + 2 * y });
-      return getDarkness(ink, paper);
-    }),
+  const samples = MARKER_CENTERS.flatMap((center) =>
+    listCirclePoints(4, ringRadius, Math.PI / 4).map(({ x, y }) => ({
+      ink: samplePage(image, project, { x: center.x + x, y: center.y + y }),
+      paper: samplePage(image, project, { x: center.x + 2 * x, y: center.y + 2 * y }),
+    })),
   );
-  return getMedian(darknesses);
+  return {
+    inkDarkness: getMedian(samples.map(({ ink, paper }) => getDarkness(ink, paper))),
+    isUnderexposed:
+      getQuantile(
+        samples.map(({ paper }) => paper),
+        0.3,
+      ) < MIN_READABLE_LUMINANCE,
+  };
 }
 
 /** Returns false when blur or noise has merged an empty bubble's outline with its inside. */

@@ -6,7 +6,7 @@ import { getQuestionBlocks, PAGE } from './layout';
 import { findMarkers } from './markers';
 import { decodePhoto } from './photo';
 import { listPoses } from './poses';
-import { explainMissingSheet, isResolved, isTooDark, measureInkDarkness } from './quality';
+import { explainMissingSheet, isResolved, isTooDark, measureExposure } from './quality';
 import { registerPage } from './registration';
 import type { ExamIdentity, GrayImage, SheetCode, SheetRejection, SheetResult } from './types';
 
@@ -52,12 +52,14 @@ export async function readAnswerSheet(
   if (code.examNumber !== exam.examNumber) return { rejection: 'other_exam' };
   if (code.questionCount !== exam.questionCount) return { rejection: 'other_question_count' };
 
+  const { inkDarkness, isUnderexposed } = measureExposure(image, project);
+  if (isUnderexposed) return { rejection: 'too_dark' };
+
   const rows: BubbleMeasurement[][] = [];
   for (const [index, block] of getQuestionBlocks(code).entries()) {
     if (index % BLOCKS_PER_STEP === 0) await yieldControl?.();
     rows.push(...measureBlock(image, project, block));
   }
-  const inkDarkness = measureInkDarkness(image, project);
   if (!isResolved(getEmptyBubble(rows), inkDarkness)) {
     return { rejection: isTooDark(image) ? 'too_dark' : 'too_blurred' };
   }
@@ -69,7 +71,9 @@ export async function readAnswerSheet(
     examNumber: code.examNumber,
     seatNumber: code.seatNumber,
     answers: decisions.map(({ answer }) => answer),
-    flags: decisions.flatMap(({ reason }, index) => (reason ? [{ index, reason }] : [])),
+    flags: decisions.flatMap(({ reason, optionIndexes }, index) =>
+      reason ? [{ index, reason, optionIndexes }] : [],
+    ),
     corners: [project(0, 0), project(width, 0), project(width, height), project(0, height)],
   };
 }

@@ -33,6 +33,8 @@ export interface AnswerFlag {
   /** The question's index, from 0. */
   index: number;
   reason: FlagReason;
+  /** The options that are or may be marked, in ascending order; empty for a blank. */
+  optionIndexes: number[];
 }
 
 export type RejectionCode =
