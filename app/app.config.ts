@@ -1,11 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
+import arabic from './locales/ar.json';
 import { version } from './package.json';
 import tokens from './src/theme/tokens.json';
 
 const APPLICATION_ID = 'app.dawam.staff';
-const CAMERA_PURPOSE = 'يستخدم دوام الكاميرا لالتقاط الصور ومسح رموز الاستئذان وأوراق الإجابة.';
-const FACE_ID_PURPOSE = 'يستخدم دوام بصمة الوجه لفتح قفل التطبيق. Dawam uses Face ID to unlock.';
+const {
+  NSCameraUsageDescription: cameraPermission,
+  NSFaceIDUsageDescription: faceIDPermission,
+  NSPhotoLibraryUsageDescription: photosPermission,
+} = arabic.ios;
 const { gradientStart, gradientEnd } = tokens.roles.deputy;
 
 const config: ExpoConfig = {
@@ -18,7 +22,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: gradientEnd,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  // The app's name and permission prompts follow the phone's language.
+  locales: { ar: './locales/ar.json', en: './locales/en.json' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
   android: {
     package: APPLICATION_ID,
     // The query cache holds student data, which must not be copied to a cloud backup.
@@ -37,15 +47,12 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
-    [
-      'expo-camera',
-      { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
-    ],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',
       {
-        cameraPermission: CAMERA_PURPOSE,
-        photosPermission: 'يستخدم دوام الصور التي تختارها لملفات الطلاب والشواهد.',
+        cameraPermission,
+        photosPermission,
         microphonePermission: false,
       },
     ],
@@ -53,8 +60,8 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: gradientStart, defaultChannel: 'alerts' },
     ],
-    ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
-    ['expo-secure-store', { faceIDPermission: FACE_ID_PURPOSE }],
+    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-secure-store', { faceIDPermission }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: gradientEnd },

@@ -10,6 +10,7 @@ export { Icon, type IconComponent } from './content/Icon';
 export { ListRow } from './content/ListRow';
 export { MetricTile } from './content/MetricTile';
 export { ProgressBar } from './content/ProgressBar';
+export { QrCode } from './content/QrCode';
 export { Text } from './content/Text';
 export { Button, type Action } from './controls/Button';
 export { DateStepper } from './controls/DateStepper';

@@ -1,9 +1,10 @@
 // Dates are ISO strings ("2027-01-11") and times of day are "HH:mm" or "HH:mm:ss", as in the API.
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 export function addDays(isoDate: string, dayCount: number): string {
@@ -24,12 +25,13 @@ export function getWeekStart(isoDate: string): string {
   return addDays(isoDate, -getWeekday(isoDate));
 }
 
+// `formatInTimeZone` does the same, but imports the whole of date-fns into the bundle.
 export function getDateInZone(instant: Date | string, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+  return lightFormat(toZonedTime(instant, timeZone), 'yyyy-MM-dd');
 }
 
 export function getTimeInZone(instant: Date | string, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, 'HH:mm');
+  return lightFormat(toZonedTime(instant, timeZone), 'HH:mm');
 }
 
 export function createInstant(isoDate: string, time: string, timeZone: string): Date {

@@ -2,11 +2,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
-import { Button, Card, IconButton, Text, useToast } from '../../components';
+import { Button, Card, IconButton, QrCode, Text, useToast } from '../../components';
 import type { Schemas } from '../../services/api/types';
-import { colors } from '../../theme';
 import { isolateLtr } from '../../utils';
 import { useCopyText } from './useCopyText';
 
@@ -23,19 +21,7 @@ export function AuthenticatorSetupCard({ enrolment }: { enrolment: Schemas['MfaE
 
   return (
     <Card className="gap-3">
-      <View
-        accessible
-        role="img"
-        aria-label={t('auth.enrol.qrLabel')}
-        className="self-center rounded-button bg-foreground p-3"
-      >
-        <QRCode
-          value={otpauth_uri}
-          size={136}
-          color={colors.inverse}
-          backgroundColor={colors.foreground}
-        />
-      </View>
+      <QrCode value={otpauth_uri} size={176} label={t('auth.enrol.qrLabel')} />
       <Button
         variant="secondary"
         size="small"

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useRef, useState, type ComponentType } from 'react';
 import { Platform } from 'react-native';
@@ -37,7 +37,7 @@ function SystemPicker(props: PickerProps) {
   });
   const [callbacks] = useState(() => ({
     onValueChange: (_event: unknown, date: Date) =>
-      latestProps.current.onChange(format(date, VALUE_FORMATS[mode])),
+      latestProps.current.onChange(lightFormat(date, VALUE_FORMATS[mode])),
     onDismiss: () => latestProps.current.onCancel(),
   }));
 
