@@ -6,6 +6,7 @@ from sqlmodel import Session
 
 from dev.demo.accounts import seed_account_changes
 from dev.demo.covers import seed_covers
+from dev.demo.exits import seed_exits
 from dev.demo.notifications import seed_notifications
 from dev.demo.school import DemoSchool
 from dev.demo.sheets import seed_admin_entries
@@ -17,4 +18,5 @@ FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
     seed_notifications,
     seed_covers,
     seed_students,
+    seed_exits,
 ]

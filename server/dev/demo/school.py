@@ -66,6 +66,14 @@ class DemoSchool:
     def today(self) -> date:
         return self.now.astimezone(DEMO_TIMEZONE).date()
 
+    def list_rosters_untaught_first(self) -> list[tuple[SchoolClass, list[Student]]]:
+        """Return each class with its roster, the demo teacher's classes last."""
+        teacher_id = self.staff["teacher"].id
+        taught_ids = {lesson.class_id for lesson in self.lessons if lesson.teacher_id == teacher_id}
+        return sorted(
+            zip(self.classes, self.rosters, strict=True), key=lambda item: item[0].id in taught_ids
+        )
+
 
 def insert_rows(session: Session, rows: Sequence[SQLModel]) -> None:
     """Insert rows of one table in one statement, so that statement triggers run once."""

@@ -60,11 +60,7 @@ def seed_students(session: Session, demo: DemoSchool) -> None:
     )
 
     # Outside the demo teacher's classes where possible, so that their sheets stay as seeded.
-    teacher_id = demo.staff["teacher"].id
-    taught_ids = {lesson.class_id for lesson in demo.lessons if lesson.teacher_id == teacher_id}
-    rosters = sorted(
-        zip(demo.classes, demo.rosters, strict=True), key=lambda item: item[0].id in taught_ids
-    )
+    rosters = demo.list_rosters_untaught_first()
     excuses = [
         AdminMark(
             school_id=demo.school.id,

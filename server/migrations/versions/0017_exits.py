@@ -8,3 +8,6 @@ down_revision = "0016_counselling"
 
 def upgrade() -> None:
     run_script("0017_exits.sql")
+    run_script("0017_exits_gate.sql")
+    run_script("0017_exits_passes.sql")
+    run_script("0017_exits_triggers.sql")

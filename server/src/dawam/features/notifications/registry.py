@@ -2,11 +2,13 @@
 
 from dawam.features.accounts.notifications import ACCOUNT_NOTIFICATIONS
 from dawam.features.covers.notifications import COVER_NOTIFICATIONS
+from dawam.features.exits.notifications import EXIT_NOTIFICATIONS
 from dawam.features.notifications.kinds import NotificationKind
 from dawam.features.timetable.notifications import TIMETABLE_NOTIFICATIONS
 
 NOTIFICATION_KINDS: list[NotificationKind] = [
     *ACCOUNT_NOTIFICATIONS,
     *COVER_NOTIFICATIONS,
+    *EXIT_NOTIFICATIONS,
     *TIMETABLE_NOTIFICATIONS,
 ]

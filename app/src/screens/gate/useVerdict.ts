@@ -1,0 +1,41 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import { useTranslation } from 'react-i18next';
+
+import type { GatePermit } from '../../hooks/gate';
+import { useFormat, useNow } from '../../utils';
+import type { VerdictBannerProps } from './VerdictBanner';
+
+const MS_PER_MINUTE = 60_000;
+
+/** `isRecorded` tells this gate's own success from a permit that another scan has used. */
+export function useVerdict(permit: GatePermit, isRecorded: boolean): VerdictBannerProps {
+  const { t } = useTranslation();
+  const { formatDateTime, formatTime } = useFormat();
+  const now = useNow();
+  const { verdict, valid_from, valid_until, used_at } = permit;
+  const title = t(`gate.verdicts.${verdict}`);
+
+  if (used_at) {
+    const message = formatDateTime(used_at);
+    return isRecorded
+      ? { tone: 'success', icon: DoorOpen, title: t('gate.recorded'), message }
+      : { tone: 'danger', title: t('gate.verdicts.used', { time: formatTime(used_at) }), message: t('gate.usedMessage', { time: message }) };
+  }
+  if (verdict === 'valid') {
+    const count = Math.max(0, Math.floor((Date.parse(valid_until) - now.getTime()) / MS_PER_MINUTE));
+    const message = t('gate.validMessage', {
+      time: formatTime(valid_until),
+      duration: t('common.counts.minutes', { count }),
+    });
+    return { tone: 'success', title, message };
+  }
+  if (verdict === 'not_yet_valid') {
+    const message = t('gate.startsAt', { time: formatDateTime(valid_from) });
+    return { tone: 'warning', title, message };
+  }
+  const message =
+    verdict === 'expired'
+      ? t('gate.endedAt', { time: formatDateTime(valid_until) })
+      : t('gate.referToOffice');
+  return { tone: 'danger', title, message };
+}
