@@ -19,7 +19,8 @@ export function useOpenPasses(sheet: Schemas['Sheet']): OpenPass[] {
   const isUnderWay = useIsLessonUnderWay(sheet);
   const { data } = useQuery({
     queryKey: ['classroom-passes', sheet.id],
-    queryFn: ({ signal }) => api.get('/classroom-passes', { query: { sheet_id: sheet.id }, signal }),
+    queryFn: ({ signal }) =>
+      api.get('/classroom-passes', { query: { sheet_id: sheet.id }, signal }),
     enabled: isUnderWay,
   });
   return (isUnderWay && data) || [];

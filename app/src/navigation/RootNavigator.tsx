@@ -11,7 +11,7 @@ import { useTheme } from '../theme';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
 import { allModules, sessionTasks, signedInScreens, signedOutScreens } from './registry';
-import { selectTabs } from './tabs';
+import { selectModules, selectTabs } from './tabs';
 
 const Stack = createNativeStackNavigator();
 
@@ -33,7 +33,7 @@ function ScreenStack({ initialRouteName, screens }: ScreenStackProps) {
 function SignedInNavigator() {
   const profile = useProfile();
   const modules = useMemo(() => {
-    const permitted = allModules.filter(({ isPermitted }) => isPermitted(profile));
+    const permitted = selectModules(profile, allModules);
     return { permitted, tabs: selectTabs(profile, permitted) };
   }, [profile]);
   useLiveUpdates();

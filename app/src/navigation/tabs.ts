@@ -21,17 +21,21 @@ const SLOTS_BY_ROLE: Record<Profile['role'], TabSlot[]> = {
   counsellor: ['counsellorToday', 'students', 'cases', 'permits', 'timetable'],
 };
 
-function getSlots({ role, assignment_kinds }: Profile): TabSlot[] {
-  const hasGateDutyOnly =
-    role === 'teacher' &&
-    assignment_kinds.length > 0 &&
-    assignment_kinds.every((kind) => kind === 'gate');
-  return hasGateDutyOnly ? ['gate'] : SLOTS_BY_ROLE[role];
+function hasGateDutyOnly({ role, assignment_kinds: kinds }: Profile): boolean {
+  return role === 'teacher' && kinds.length > 0 && kinds.every((kind) => kind === 'gate');
+}
+
+/** Returns the modules that the user may open. Gate duty alone opens the gate and the account. */
+export function selectModules(profile: Profile, modules: AppModule[]): AppModule[] {
+  const permitted = modules.filter(({ isPermitted }) => isPermitted(profile));
+  if (!hasGateDutyOnly(profile)) return permitted;
+  return permitted.filter(({ tab, group }) => tab === 'gate' || group === 'account');
 }
 
 /** Returns the modules that become tabs. The first is the user's Home. */
 export function selectTabs(profile: Profile, permittedModules: AppModule[]): AppModule[] {
-  return getSlots(profile)
+  const slots: TabSlot[] = hasGateDutyOnly(profile) ? ['gate'] : SLOTS_BY_ROLE[profile.role];
+  return slots
     .flatMap((slot) => permittedModules.find(({ tab }) => tab === slot) ?? [])
     .slice(0, MAX_MODULE_TAB_COUNT);
 }

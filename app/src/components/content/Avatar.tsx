@@ -17,6 +17,7 @@ interface AvatarProps {
   onImageError?: () => void;
   tone?: StatusTone;
   size?: number;
+  isSquare?: boolean;
 }
 
 export function Avatar({
@@ -27,13 +28,14 @@ export function Avatar({
   onImageError,
   tone = 'accent',
   size = 40,
+  isSquare = false,
 }: AvatarProps) {
   const { getToneColor } = useTheme();
 
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-full"
+      className={`items-center justify-center overflow-hidden ${isSquare ? 'rounded-hero' : 'rounded-full'}`}
       style={{ width: size, height: size, backgroundColor: applyAlpha(getToneColor(tone), 0.16) }}
     >
       {icon ? (

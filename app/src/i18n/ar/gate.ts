@@ -33,6 +33,7 @@ export const gate = {
   },
   recordExit: 'تسجيل الخروج',
   recorded: 'سُجّل الخروج',
+  recordedOnSheet: 'خرج من البوابة',
   scanNext: 'مسح الإذن التالي',
   errors: {
     permit_not_recognised: 'هذا ليس إذنًا صادرًا من مدرستك.',

@@ -37,7 +37,11 @@ export const exits = {
   declineMessage: 'The teacher who asked is told, and the student stays at school.',
   pendingMessage: 'The student stays in class until the student affairs deputy approves.',
   approvedMessage: 'Approved. The gate finds the student by name, so no slip is needed.',
-  reasons: { unwell: 'Feeling unwell', appointment: 'Medical appointment', family: 'Family matter' },
+  reasons: {
+    unwell: 'Feeling unwell',
+    appointment: 'Medical appointment',
+    family: 'Family matter',
+  },
   collector: 'Collected by',
   collectorHint: 'Leave it empty if the student leaves alone.',
   collectors: { father: 'Father', mother: 'Mother', brother: 'Brother', driver: 'Driver' },

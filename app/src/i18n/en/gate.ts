@@ -33,6 +33,7 @@ export const gate = {
   },
   recordExit: 'Record the exit',
   recorded: 'Exit recorded',
+  recordedOnSheet: 'Left by the gate',
   scanNext: 'Scan the next permit',
   errors: {
     permit_not_recognised: 'This is not a permit from your school.',

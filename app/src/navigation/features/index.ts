@@ -3,6 +3,7 @@ export { attendanceFeature } from './attendance';
 export { authFeature } from './auth';
 export { coversFeature } from './covers';
 export { dashboardFeature } from './dashboard';
+export { exitsFeature } from './exits';
 export { importsFeature } from './imports';
 export { mediaFeature } from './media';
 export { notificationsFeature } from './notifications';

@@ -19,12 +19,11 @@ export function OutOfClassRow({ student }: { student: OutOfClassStudent }) {
     return { tone: attendanceTones[kind], label: t(`common.attendance.${kind}`) };
   }
 
-  const isSkipping = kind === 'absent' && was_present_earlier;
-  return (
-    <StudentRow
-      student={student}
-      detail={isSkipping ? t('dashboard.outOfClass.presentEarlier') : undefined}
-      status={getStatus()}
-    />
-  );
+  function getDetail(): string | undefined {
+    if (kind === 'on_pass') return t('passes.title');
+    const isSkipping = kind === 'absent' && was_present_earlier;
+    return isSkipping ? t('dashboard.outOfClass.presentEarlier') : undefined;
+  }
+
+  return <StudentRow student={student} detail={getDetail()} status={getStatus()} />;
 }

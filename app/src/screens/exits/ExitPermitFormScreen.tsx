@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Banner, DateField, FilterChips, FormScreen, TextField, TimeField, useZodForm } from '../../components';
+import {
+  Banner,
+  DateField,
+  FilterChips,
+  FormScreen,
+  TextField,
+  TimeField,
+  useZodForm,
+} from '../../components';
 import { useCreatePermit } from '../../hooks/exits';
 import { useHasPermission } from '../../hooks/profile';
 import type { Student } from '../../hooks/students';
@@ -40,7 +48,9 @@ function getDefaultWindow({ getNow, timeZone }: SchoolClock) {
   return { from_time, until_time: until_time > from_time ? until_time : '23:59' };
 }
 
-export function ExitPermitFormScreen({ route }: StaticScreenProps<{ student: Student } | undefined>) {
+export function ExitPermitFormScreen({
+  route,
+}: StaticScreenProps<{ student: Student } | undefined>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -64,7 +74,8 @@ export function ExitPermitFormScreen({ route }: StaticScreenProps<{ student: Stu
       onChange={(text) => form.setValue(name, text, { shouldDirty: true, shouldValidate: true })}
     />
   );
-  const openPermit = () => navigation.dispatch(StackActions.replace('ExitPermit', { permitId: id }));
+  const openPermit = () =>
+    navigation.dispatch(StackActions.replace('ExitPermit', { permitId: id }));
 
   return (
     <FormScreen
@@ -77,10 +88,24 @@ export function ExitPermitFormScreen({ route }: StaticScreenProps<{ student: Stu
     >
       <StudentField control={control} name="student_id" label={t('common.labels.student')} />
       <TextField control={control} name="reason" label={t('common.labels.reason')} />
-      {renderSuggestions('reason', REASONS.map((key) => t(`exits.reasons.${key}`)))}
-      <TextField control={control} name="collector" label={t('exits.collector')} hint={t('exits.collectorHint')} isOptional />
-      {renderSuggestions('collector', COLLECTORS.map((key) => t(`exits.collectors.${key}`)))}
-      {mode === 'issue' && <DateField control={control} name="date" label={t('common.labels.date')} minimum={today} />}
+      {renderSuggestions(
+        'reason',
+        REASONS.map((key) => t(`exits.reasons.${key}`)),
+      )}
+      <TextField
+        control={control}
+        name="collector"
+        label={t('exits.collector')}
+        hint={t('exits.collectorHint')}
+        isOptional
+      />
+      {renderSuggestions(
+        'collector',
+        COLLECTORS.map((key) => t(`exits.collectors.${key}`)),
+      )}
+      {mode === 'issue' && (
+        <DateField control={control} name="date" label={t('common.labels.date')} minimum={today} />
+      )}
       <View className="flex-row gap-3">
         <View className="flex-1">
           <TimeField control={control} name="from_time" label={t('exits.validFrom')} />

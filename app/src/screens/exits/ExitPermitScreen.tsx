@@ -55,7 +55,9 @@ export function ExitPermitScreen({ route }: StaticScreenProps<{ permitId: string
               <Banner tone="success" message={t('exits.approvedMessage')} />
             )}
             <PermitDetails permit={loadedPermit} token={token} />
-            {(isPending || (section === 'issued' && canIssue)) && <RevokeButton permit={loadedPermit} />}
+            {(isPending || (section === 'issued' && canIssue)) && (
+              <RevokeButton permit={loadedPermit} />
+            )}
           </ScrollBody>
         )}
       </QueryView>

@@ -5,7 +5,14 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, QueryList, Screen, SegmentedControl, useIsOnline } from '../../components';
+import {
+  Button,
+  IconButton,
+  QueryList,
+  Screen,
+  SegmentedControl,
+  useIsOnline,
+} from '../../components';
 import { usePermits, type Permit } from '../../hooks/exits';
 import { useHasPermission } from '../../hooks/profile';
 import { getDateInZone, useFormat, useSchoolClock } from '../../utils';
@@ -35,7 +42,11 @@ export function ExitPermitsScreen() {
       title={t('exits.title')}
       actions={
         canScan && (
-          <IconButton icon={ScanQrCode} label={t('gate.title')} onPress={() => navigation.navigate('GateScan')} />
+          <IconButton
+            icon={ScanQrCode}
+            label={t('gate.title')}
+            onPress={() => navigation.navigate('GateScan')}
+          />
         )
       }
       footer={

@@ -21,7 +21,11 @@ export function PermitCard({ permit }: { permit: Permit }) {
   return (
     <Card padding="none" tone={isRequest ? 'warning' : undefined} className="gap-3 px-4 pb-3">
       <Touchable onPress={() => navigation.navigate('ExitPermit', { permitId: permit.id })}>
-        <StudentListRow student={permit.student} detail="" trailing={<PermitStatusChip permit={permit} />} />
+        <StudentListRow
+          student={permit.student}
+          detail=""
+          trailing={<PermitStatusChip permit={permit} />}
+        />
         <Text numberOfLines={2} className="border-t border-line pb-1 pt-2.5">
           {permit.reason}
         </Text>

@@ -16,8 +16,18 @@ function PermitCode({ token }: { token: string }) {
   return (
     <View className="items-center gap-2 border-t border-line py-4">
       {/* The padding is the quiet zone that a scanner needs around the code. */}
-      <View accessible role="img" aria-label={t('exits.codeLabel')} className="rounded-card bg-foreground p-6">
-        <QRCode value={token} size={174} color={colors.inverse} backgroundColor={colors.foreground} />
+      <View
+        accessible
+        role="img"
+        aria-label={t('exits.codeLabel')}
+        className="rounded-card bg-foreground p-6"
+      >
+        <QRCode
+          value={token}
+          size={174}
+          color={colors.inverse}
+          backgroundColor={colors.foreground}
+        />
       </View>
       <Text variant="caption" tone="muted" align="center">
         {t('exits.showAtGate')}
@@ -47,7 +57,10 @@ export function PermitDetails({ permit, token }: { permit: Permit; token: string
       <ListCard>
         <DetailRow label={t('exits.validity')} value={formatWindow(permit)} />
         <DetailRow label={t('common.labels.reason')} value={permit.reason} />
-        <DetailRow label={t('exits.collector')} value={permit.collector ?? t('exits.leavesAlone')} />
+        <DetailRow
+          label={t('exits.collector')}
+          value={permit.collector ?? t('exits.leavesAlone')}
+        />
         {requester_name && <DetailRow label={t('exits.requestedBy')} value={requester_name} />}
         {decided_at && (
           <DetailRow
@@ -56,7 +69,10 @@ export function PermitDetails({ permit, token }: { permit: Permit; token: string
           />
         )}
         {used_at && (
-          <DetailRow label={t('exits.scannedBy')} value={formatList([permit.scanner_name, formatDateTime(used_at)])} />
+          <DetailRow
+            label={t('exits.scannedBy')}
+            value={formatList([permit.scanner_name, formatDateTime(used_at)])}
+          />
         )}
       </ListCard>
     </>

@@ -3,7 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, Button, ListCard, ListRow, ListSkeleton, SectionHeader, useIsOnline } from '../../components';
+import {
+  Avatar,
+  Banner,
+  Button,
+  ListCard,
+  ListRow,
+  ListSkeleton,
+  SectionHeader,
+  useIsOnline,
+} from '../../components';
 import { useStudentPermits } from '../../hooks/exits';
 import { useHasPermission } from '../../hooks/profile';
 import { translateError } from '../../i18n';
@@ -28,7 +37,9 @@ function StudentPermits({ studentId }: { studentId: string }) {
   }
   return (
     <ListCard>
-      {query.data.length === 0 && <ListRow leading={<Avatar icon={Ticket} />} title={t('exits.noStudentPermits')} />}
+      {query.data.length === 0 && (
+        <ListRow leading={<Avatar icon={Ticket} />} title={t('exits.noStudentPermits')} />
+      )}
       {query.data.map((permit) => (
         <ListRow
           key={permit.id}
@@ -39,7 +50,12 @@ function StudentPermits({ studentId }: { studentId: string }) {
         />
       ))}
       {query.hasNextPage && (
-        <Button variant="link" label={t('exits.showEarlier')} isLoading={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+        <Button
+          variant="link"
+          label={t('exits.showEarlier')}
+          isLoading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
       )}
     </ListCard>
   );
@@ -59,7 +75,10 @@ export function PermitsSection({ student }: ProfileSectionProps) {
   };
   return (
     <>
-      <SectionHeader title={t('exits.title')} action={student.school_class ? issueAction : undefined} />
+      <SectionHeader
+        title={t('exits.title')}
+        action={student.school_class ? issueAction : undefined}
+      />
       <StudentPermits studentId={student.id} />
     </>
   );

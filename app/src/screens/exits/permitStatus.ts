@@ -14,7 +14,10 @@ export const STATUS_TONES: Record<PermitStatus, StatusTone | undefined> = {
 };
 
 /** Follows the clock, since no live update announces the start or end of a window. */
-export function getPermitStatus({ state, valid_from, valid_until }: Permit, now: Date): PermitStatus {
+export function getPermitStatus(
+  { state, valid_from, valid_until }: Permit,
+  now: Date,
+): PermitStatus {
   if (state !== 'requested' && state !== 'issued') return state;
   if (new Date(valid_until) <= now) return 'expired';
   return state === 'issued' && new Date(valid_from) > now ? 'scheduled' : state;

@@ -21,10 +21,16 @@ export async function buildSlipDocument(
   const { t, format } = context;
   const { full_name, school_class } = permit.student;
   const title = t('exits.permitTitle');
-  const times = { start: format.formatTime(permit.valid_from), end: format.formatTime(permit.valid_until) };
+  const times = {
+    start: format.formatTime(permit.valid_from),
+    end: format.formatTime(permit.valid_until),
+  };
   const fields = [
     { label: t('common.labels.student'), value: full_name },
-    { label: t('common.labels.class'), value: school_class ? format.formatClass(school_class) : '' },
+    {
+      label: t('common.labels.class'),
+      value: school_class ? format.formatClass(school_class) : '',
+    },
     { label: t('exits.validity'), value: t('exits.window', times) },
     { label: t('exits.collector'), value: permit.collector ?? t('exits.leavesAlone') },
   ];

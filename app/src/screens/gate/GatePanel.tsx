@@ -20,7 +20,12 @@ export function GatePanel({ gate, onPickByName }: GatePanelProps) {
   const isOnline = useIsOnline();
   const { scan, isRecording, resumeScanning } = gate;
   const nextButton = (
-    <Button variant="secondary" icon={ScanLine} label={t('gate.scanNext')} onPress={resumeScanning} />
+    <Button
+      variant="secondary"
+      icon={ScanLine}
+      label={t('gate.scanNext')}
+      onPress={resumeScanning}
+    />
   );
 
   if (scan.step === 'found' && scan.permit.verdict === 'valid') {

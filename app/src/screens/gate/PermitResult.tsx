@@ -33,11 +33,17 @@ export function PermitResult({ permit, isRecorded, onDismiss }: PermitResultProp
         </View>
       </View>
       <View>
-        <DetailRow label={t('exits.collector')} value={permit.collector ?? t('exits.leavesAlone')} />
+        <DetailRow
+          label={t('exits.collector')}
+          value={permit.collector ?? t('exits.leavesAlone')}
+        />
         <View className="border-t border-line" />
         <DetailRow
           label={t('exits.approvedBy')}
-          value={formatList([t(`gate.issuers.${permit.issuer_role}`), formatTime(permit.issued_at)])}
+          value={formatList([
+            t(`gate.issuers.${permit.issuer_role}`),
+            formatTime(permit.issued_at),
+          ])}
         />
       </View>
     </>

@@ -74,7 +74,8 @@ export function useGateScan() {
     const isRepeat = nowMs - (lastSeenMsByCode.current.get(code) ?? 0) < RESCAN_DELAY_MS;
     const isBusy =
       scan.step === 'checking' || (scan.step === 'found' && scan.permit.verdict === 'valid');
-    const isCurrent = (isBusy || scan.step === 'recorded') && 'token' in scan && scan.token === code;
+    const isCurrent =
+      (isBusy || scan.step === 'recorded') && 'token' in scan && scan.token === code;
     if (isBusy && !isCurrent) return;
     lastSeenMsByCode.current.set(code, nowMs);
     if (!isRepeat && !isCurrent) checkToken(code);

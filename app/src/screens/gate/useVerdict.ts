@@ -10,19 +10,30 @@ const MS_PER_MINUTE = 60_000;
 /** `isRecorded` tells this gate's own success from a permit that another scan has used. */
 export function useVerdict(permit: GatePermit, isRecorded: boolean): VerdictBannerProps {
   const { t } = useTranslation();
-  const { formatDateTime, formatTime } = useFormat();
+  const { formatDateTime, formatTime, formatTimeAgo } = useFormat();
   const now = useNow();
   const { verdict, valid_from, valid_until, used_at } = permit;
-  const title = t(`gate.verdicts.${verdict}`);
+  const title = t(`gate.verdicts.${verdict}`, { time: used_at && formatTime(used_at) });
 
   if (used_at) {
-    const message = formatDateTime(used_at);
     return isRecorded
-      ? { tone: 'success', icon: DoorOpen, title: t('gate.recorded'), message }
-      : { tone: 'danger', title: t('gate.verdicts.used', { time: formatTime(used_at) }), message: t('gate.usedMessage', { time: message }) };
+      ? {
+          tone: 'success',
+          icon: DoorOpen,
+          title: t('gate.recorded'),
+          message: formatDateTime(used_at),
+        }
+      : {
+          tone: 'danger',
+          title,
+          message: t('gate.usedMessage', { date: formatTimeAgo(used_at, now) }),
+        };
   }
   if (verdict === 'valid') {
-    const count = Math.max(0, Math.floor((Date.parse(valid_until) - now.getTime()) / MS_PER_MINUTE));
+    const count = Math.max(
+      0,
+      Math.floor((Date.parse(valid_until) - now.getTime()) / MS_PER_MINUTE),
+    );
     const message = t('gate.validMessage', {
       time: formatTime(valid_until),
       duration: t('common.counts.minutes', { count }),

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 
 import type { Schemas } from '../../services/api/types';
 import { coverNotificationKinds } from '../covers/notificationKinds';
+import { exitNotificationKinds } from '../exits/notificationKinds';
 import { timetableNotificationKinds } from '../timetable/notificationKinds';
 import { accountNotificationKinds } from './accountKinds';
 import type { NotificationKind } from './notificationKind';
@@ -12,6 +13,7 @@ type KindName = Schemas['NotificationKindName'];
 const KINDS: Record<KindName, NotificationKind> = {
   ...accountNotificationKinds,
   ...coverNotificationKinds,
+  ...exitNotificationKinds,
   ...timetableNotificationKinds,
 };
 

@@ -6,7 +6,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, QuickActionGrid, SectionHeader, useHaptics, useIsOnline } from '../../components';
+import {
+  Banner,
+  Button,
+  QuickActionGrid,
+  SectionHeader,
+  useHaptics,
+  useIsOnline,
+} from '../../components';
 import { useEndPass, useIsLessonUnderWay, useStartPass, type OpenPass } from '../../hooks/passes';
 import { useProfile } from '../../hooks/profile';
 import { translateError } from '../../i18n';
@@ -54,7 +61,10 @@ export function PassActions({ sheet, entry, pass, onClose }: PassActionsProps) {
     disabled,
     label: t(`passes.destinations.${destination}`),
     onPress: () =>
-      startPass.mutate({ id, sheet_id: sheet.id, student_id: entry.student_id, destination }, callbacks),
+      startPass.mutate(
+        { id, sheet_id: sheet.id, student_id: entry.student_id, destination },
+        callbacks,
+      ),
   }));
 
   return (

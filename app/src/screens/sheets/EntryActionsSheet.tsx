@@ -2,21 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, BottomSheet, ListCard, ListRow } from '../../components';
+import { Avatar, BottomSheet, ListCard, ListRow, ScrollBody } from '../../components';
+import type { OpenPass } from '../../hooks/passes';
+import { useHasPermission } from '../../hooks/profile';
 import type { Schemas } from '../../services/api/types';
-import { useFormat } from '../../utils';
+import { useFormat, useToday } from '../../utils';
+import { ExitActionRow } from '../exits/ExitActionRow';
+import { PassActions } from '../passes/PassActions';
 
 interface EntryActionsSheetProps {
   sheet: Schemas['Sheet'];
   entry: Schemas['Entry'];
+  pass: OpenPass | undefined;
   onClose: () => void;
 }
 
 /** What the user can do about one student of a lesson. */
-export function EntryActionsSheet({ sheet, entry, onClose }: EntryActionsSheetProps) {
+export function EntryActionsSheet({ sheet, entry, pass, onClose }: EntryActionsSheetProps) {
   const { t } = useTranslation();
   const { formatClass } = useFormat();
   const navigation = useNavigation();
+  const isToday = sheet.date === useToday();
+  const canIssue = useHasPermission('manage_student_affairs');
+  const hasExitAction = isToday && (canIssue || sheet.is_own) && entry.admin?.origin !== 'exit';
+  const student = {
+    id: entry.student_id,
+    full_name: entry.full_name,
+    school_class: sheet.school_class,
+  };
 
   function openProfile() {
     onClose();
@@ -30,13 +43,17 @@ export function EntryActionsSheet({ sheet, entry, onClose }: EntryActionsSheetPr
       subtitle={formatClass(sheet.school_class)}
       onClose={onClose}
     >
-      <ListCard>
-        <ListRow
-          leading={<Avatar icon={UserRound} />}
-          title={t('students.profile.title')}
-          onPress={openProfile}
-        />
-      </ListCard>
+      <ScrollBody>
+        <PassActions sheet={sheet} entry={entry} pass={pass} onClose={onClose} />
+        <ListCard>
+          {hasExitAction && <ExitActionRow student={student} onClose={onClose} />}
+          <ListRow
+            leading={<Avatar icon={UserRound} />}
+            title={t('students.profile.title')}
+            onPress={openProfile}
+          />
+        </ListCard>
+      </ScrollBody>
     </BottomSheet>
   );
 }

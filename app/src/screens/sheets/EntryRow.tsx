@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card, useHaptics } from '../../components';
+import type { OpenPass } from '../../hooks/passes';
 import { useSheetQueue } from '../../hooks/sheetQueue';
 import { useEntryMarks } from '../../hooks/sheets';
 import type { Schemas } from '../../services/api/types';
@@ -13,6 +14,7 @@ import { RatingButtons } from './RatingButtons';
 interface EntryRowProps {
   sheetId: string;
   entry: Schemas['Entry'];
+  pass: OpenPass | undefined;
   rosterNumber: number;
   isEditable: boolean;
   onOpenActions: (entry: Schemas['Entry']) => void;
@@ -25,6 +27,7 @@ const MIN_TWO_LINE_WIDTH = 350;
 export const EntryRow = memo(function EntryRow({
   sheetId,
   entry,
+  pass,
   rosterNumber,
   isEditable,
   onOpenActions,
@@ -58,6 +61,7 @@ export const EntryRow = memo(function EntryRow({
       <View className="flex-row items-center gap-2">
         <EntryStudent
           entry={entry}
+          pass={pass}
           rosterNumber={rosterNumber}
           onPress={() => onOpenActions(entry)}
         />

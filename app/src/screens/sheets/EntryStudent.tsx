@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Chip, Text, Touchable } from '../../components';
+import type { OpenPass } from '../../hooks/passes';
 import type { Schemas } from '../../services/api/types';
 import { attendanceTones } from '../../theme';
 import { useFormat } from '../../utils';
+import { PassTimer } from '../passes/PassTimer';
 
 interface EntryStudentProps {
   entry: Schemas['Entry'];
+  pass: OpenPass | undefined;
   rosterNumber: number;
   onPress: () => void;
 }
 
 /** The student's number and name, with the source of an entry that administration recorded. */
-export function EntryStudent({ entry, rosterNumber, onPress }: EntryStudentProps) {
+export function EntryStudent({ entry, pass, rosterNumber, onPress }: EntryStudentProps) {
   const { t } = useTranslation();
   const { formatList, formatTime } = useFormat();
   const { admin } = entry;
@@ -31,12 +34,15 @@ export function EntryStudent({ entry, rosterNumber, onPress }: EntryStudentProps
             icon={Lock}
             tone={attendanceTones[entry.attendance]}
             label={formatList([
-              t(`sheets.recordedBy.${admin.role}`),
+              admin.origin === 'exit'
+                ? t('gate.recordedOnSheet')
+                : t(`sheets.recordedBy.${admin.role}`),
               formatTime(admin.recorded_at),
             ])}
             className="self-start"
           />
         )}
+        {pass && <PassTimer pass={pass} />}
       </View>
     </Touchable>
   );

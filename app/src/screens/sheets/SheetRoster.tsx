@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, List } from '../../components';
+import { useOpenPasses } from '../../hooks/passes';
 import type { Schemas } from '../../services/api/types';
 import { useFormat } from '../../utils';
 import { EntryActionsSheet } from './EntryActionsSheet';
@@ -21,6 +22,9 @@ export function SheetRoster({ sheet, onRefresh }: SheetRosterProps) {
   const { formatDateTime } = useFormat();
   const { access, canEditEntry } = useSheetAccess(sheet);
   const [selectedEntry, setSelectedEntry] = useState<Schemas['Entry']>();
+  const passes = useOpenPasses(sheet);
+  const findPass = (entry: Schemas['Entry']) =>
+    passes.find((pass) => pass.student_id === entry.student_id);
 
   return (
     <>
@@ -43,6 +47,7 @@ export function SheetRoster({ sheet, onRefresh }: SheetRosterProps) {
           <EntryRow
             sheetId={sheet.id}
             entry={entry}
+            pass={findPass(entry)}
             rosterNumber={index + 1}
             isEditable={canEditEntry(entry)}
             onOpenActions={setSelectedEntry}
@@ -53,6 +58,7 @@ export function SheetRoster({ sheet, onRefresh }: SheetRosterProps) {
         <EntryActionsSheet
           sheet={sheet}
           entry={selectedEntry}
+          pass={findPass(selectedEntry)}
           onClose={() => setSelectedEntry(undefined)}
         />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen, ScrollBody, Skeleton } from '../../components';
 import { useStudent } from '../../hooks/students';
+import { PermitsSection } from '../exits/PermitsSection';
 import { CallGuardianButton, GuardianSection } from './profile/GuardianSection';
 import { HeaderSection } from './profile/HeaderSection';
 import { ManagementSection } from './profile/ManagementSection';
@@ -33,6 +34,7 @@ export function StudentProfileScreen({ route }: StaticScreenProps<{ studentId: s
           <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
             <HeaderSection student={student} />
             <TrendsSection student={student} />
+            <PermitsSection student={student} />
             <GuardianSection student={student} />
             <ManagementSection student={student} />
           </ScrollBody>
