@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { toBuffer as renderQrCode } from 'qrcode';
+import sharp from 'sharp';
 
 import type { Schemas } from '../../app/src/services/api/types';
+import { createQrPath } from '../../app/src/utils/qrCode';
 import { denyCamera, setCameraImage } from '../support/camera';
 import { defineScreen } from '../support/defineScreen';
 import { findPermit, openStudentActions } from '../support/exits';
@@ -14,7 +15,10 @@ const openPermit = (state: Schemas['PermitState']) => async (phone: Phone) =>
 
 /** Shows the camera a code until the panel has reacted, so that the guide is left in the picture. */
 async function scanCode(phone: Phone, code: string) {
-  await setCameraImage(phone, await renderQrCode(code));
+  const { path, size } = createQrPath(code);
+  const svg = `<svg viewBox="0 0 ${size} ${size}"><path d="${path}" /></svg>`;
+  const image = sharp(Buffer.from(svg)).resize(300).flatten({ background: 'white' });
+  await setCameraImage(phone, await image.png().toBuffer());
   await phone.page.getByRole('alert').waitFor();
   await setCameraImage(phone, null);
 }

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
-import { Card, DetailRow, ListCard, Text } from '../../components';
+import { Card, DetailRow, ListCard, QrCode, Text } from '../../components';
 import type { Permit } from '../../hooks/exits';
-import { colors } from '../../theme';
 import { useFormat } from '../../utils';
 import { StudentListRow } from '../students/StudentListRow';
 import { PermitStatusChip } from './PermitStatusChip';
@@ -15,20 +13,7 @@ function PermitCode({ token }: { token: string }) {
   const { t } = useTranslation();
   return (
     <View className="items-center gap-2 border-t border-line py-4">
-      {/* The padding is the quiet zone that a scanner needs around the code. */}
-      <View
-        accessible
-        role="img"
-        aria-label={t('exits.codeLabel')}
-        className="rounded-card bg-foreground p-6"
-      >
-        <QRCode
-          value={token}
-          size={174}
-          color={colors.inverse}
-          backgroundColor={colors.foreground}
-        />
-      </View>
+      <QrCode value={token} size={222} label={t('exits.codeLabel')} />
       <Text variant="caption" tone="muted" align="center">
         {t('exits.showAtGate')}
       </Text>

@@ -1,26 +1,25 @@
-import { toString as renderQrCode } from 'qrcode';
-
 import type { Permit } from '../../hooks/exits';
 import {
   html,
-  Html,
   renderFields,
   renderLetterhead,
   renderSignatures,
   type PrintContext,
   type PrintDocument,
 } from '../../services/print';
+import { createQrPath } from '../../utils/qrCode';
 
-const STYLES = '.code { width: 55mm; margin: 0 auto 4mm; } .code svg { display: block; }';
+const STYLES = '.code { display: block; width: 55mm; margin: 0 auto 4mm; }';
 
 /** The reason is left out: the student hands the slip to the gate, which may not know it. */
-export async function buildSlipDocument(
+export function buildSlipDocument(
   context: PrintContext,
   permit: Permit & { token: string; date: string },
-): Promise<PrintDocument> {
+): PrintDocument {
   const { t, format } = context;
   const { full_name, school_class } = permit.student;
   const title = t('exits.permitTitle');
+  const code = createQrPath(permit.token);
   const times = {
     start: format.formatTime(permit.valid_from),
     end: format.formatTime(permit.valid_until),
@@ -44,7 +43,7 @@ export async function buildSlipDocument(
     styles: STYLES,
     body: html`
       ${renderLetterhead(context, { title, subtitle: t('exits.showAtGate'), date: permit.date })}
-      <div class="code">${new Html(await renderQrCode(permit.token, { type: 'svg' }))}</div>
+      <svg class="code" viewBox="0 0 ${code.size} ${code.size}"><path d="${code.path}" /></svg>
       ${renderFields(fields)} ${renderSignatures(signers)}
     `,
   };
