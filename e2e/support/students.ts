@@ -21,6 +21,11 @@ export function openPhotoSheet(phone: Phone): Promise<void> {
 
 export async function choosePhoto(phone: Phone): Promise<void> {
   await openPhotoSheet(phone);
+  await pickLibraryPhoto(phone);
+}
+
+/** Picks a photo through the open photo sheet. */
+export async function pickLibraryPhoto(phone: Phone): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.getButton(phone.t('media.library')).click();
   await (await fileChooser).setFiles(PHOTO_PATH);

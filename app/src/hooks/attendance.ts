@@ -6,7 +6,7 @@ import type { Schemas } from '../services/api/types';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
-const MARK_TOPICS = ['attendance', 'students', 'sheets', 'dashboard'];
+const MARK_TOPICS = ['attendance', 'students', 'sheets', 'dashboard', 'counselling'];
 
 export function useLateArrivals(date: string) {
   return useQuery({

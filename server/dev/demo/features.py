@@ -5,6 +5,7 @@ from collections.abc import Callable
 from sqlmodel import Session
 
 from dev.demo.accounts import seed_account_changes
+from dev.demo.counselling import seed_counselling
 from dev.demo.covers import seed_covers
 from dev.demo.exits import seed_exits
 from dev.demo.notifications import seed_notifications
@@ -19,4 +20,5 @@ FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
     seed_covers,
     seed_students,
     seed_exits,
+    seed_counselling,
 ]

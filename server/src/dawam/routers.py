@@ -6,6 +6,7 @@ from dawam.features.audit.router import router as audit_router
 from dawam.features.auth.router import router as auth_router
 from dawam.features.calendar.router import router as calendar_router
 from dawam.features.classes.router import router as classes_router
+from dawam.features.counselling.router import router as counselling_router
 from dawam.features.covers.router import router as covers_router
 from dawam.features.dashboard.router import router as dashboard_router
 from dawam.features.grades.router import router as grades_router
@@ -30,6 +31,7 @@ ROUTERS = [
     auth_router,
     calendar_router,
     classes_router,
+    counselling_router,
     covers_router,
     dashboard_router,
     exits_router,

@@ -22,6 +22,8 @@ interface Deletion {
   label?: string;
   successMessage?: string;
   onDelete: () => Promise<unknown>;
+  /** Leaves the screen afterwards. The default goes back. */
+  onDeleted?: () => void;
 }
 
 interface FormScreenProps<Input extends FieldValues, Output, Result> extends Omit<
@@ -108,10 +110,11 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     label = t('common.actions.delete'),
     successMessage: deletedMessage = t('common.form.deleted'),
     onDelete,
+    onDeleted = goBack,
   }: Deletion) {
     if (!(await confirm({ title, message, confirmLabel: label, isDestructive: true }))) return;
     setIsDeleting(true);
-    await runRequest(onDelete, deletedMessage, goBack);
+    await runRequest(onDelete, deletedMessage, onDeleted);
     setIsDeleting(false);
   }
 

@@ -1,6 +1,7 @@
 export { accountsFeature } from './accounts';
 export { attendanceFeature } from './attendance';
 export { authFeature } from './auth';
+export { counsellingFeature } from './counselling';
 export { coversFeature } from './covers';
 export { dashboardFeature } from './dashboard';
 export { exitsFeature } from './exits';

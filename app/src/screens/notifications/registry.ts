@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { Schemas } from '../../services/api/types';
 import { coverNotificationKinds } from '../covers/notificationKinds';
 import { exitNotificationKinds } from '../exits/notificationKinds';
+import { incidentNotificationKinds } from '../incidents/notificationKinds';
 import { timetableNotificationKinds } from '../timetable/notificationKinds';
 import { accountNotificationKinds } from './accountKinds';
 import type { NotificationKind } from './notificationKind';
@@ -14,6 +15,7 @@ const KINDS: Record<KindName, NotificationKind> = {
   ...accountNotificationKinds,
   ...coverNotificationKinds,
   ...exitNotificationKinds,
+  ...incidentNotificationKinds,
   ...timetableNotificationKinds,
 };
 

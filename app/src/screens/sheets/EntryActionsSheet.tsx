@@ -8,6 +8,7 @@ import { useHasPermission } from '../../hooks/profile';
 import type { Schemas } from '../../services/api/types';
 import { useFormat, useToday } from '../../utils';
 import { ExitActionRow } from '../exits/ExitActionRow';
+import { ReportIncidentRow } from '../incidents/ReportIncidentRow';
 import { PassActions } from '../passes/PassActions';
 
 interface EntryActionsSheetProps {
@@ -23,8 +24,8 @@ export function EntryActionsSheet({ sheet, entry, pass, onClose }: EntryActionsS
   const { formatClass } = useFormat();
   const navigation = useNavigation();
   const isToday = sheet.date === useToday();
-  const canIssue = useHasPermission('manage_student_affairs');
-  const hasExitAction = isToday && (canIssue || sheet.is_own) && entry.admin?.origin !== 'exit';
+  const canAct = useHasPermission('manage_student_affairs') || sheet.is_own;
+  const hasExitAction = isToday && canAct && entry.admin?.origin !== 'exit';
   const student = {
     id: entry.student_id,
     full_name: entry.full_name,
@@ -47,6 +48,7 @@ export function EntryActionsSheet({ sheet, entry, pass, onClose }: EntryActionsS
         <PassActions sheet={sheet} entry={entry} pass={pass} onClose={onClose} />
         <ListCard>
           {hasExitAction && <ExitActionRow student={student} onClose={onClose} />}
+          {canAct && <ReportIncidentRow student={student} sheet={sheet} onClose={onClose} />}
           <ListRow
             leading={<Avatar icon={UserRound} />}
             title={t('students.profile.title')}

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen, ScrollBody, Skeleton } from '../../components';
 import { useStudent } from '../../hooks/students';
+import { CasesSection } from '../cases/CasesSection';
 import { PermitsSection } from '../exits/PermitsSection';
+import { IncidentsSection } from '../incidents/IncidentsSection';
 import { CallGuardianButton, GuardianSection } from './profile/GuardianSection';
 import { HeaderSection } from './profile/HeaderSection';
 import { ManagementSection } from './profile/ManagementSection';
@@ -35,6 +37,8 @@ export function StudentProfileScreen({ route }: StaticScreenProps<{ studentId: s
             <HeaderSection student={student} />
             <TrendsSection student={student} />
             <PermitsSection student={student} />
+            <IncidentsSection student={student} />
+            <CasesSection student={student} />
             <GuardianSection student={student} />
             <ManagementSection student={student} />
           </ScrollBody>

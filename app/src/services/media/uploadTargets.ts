@@ -13,6 +13,13 @@ interface UploadTarget {
 
 /** The records that take queued uploads. The queue stores these names, so do not rename one. */
 export const UPLOAD_TARGETS = {
+  caseNotePhoto: {
+    kind: 'image',
+    isSingle: true,
+    attach: (note_id, photo_key) =>
+      api.put('/case-notes/{note_id}/photo', { path: { note_id }, body: { photo_key } }),
+    topics: ['counselling'],
+  },
   studentPhoto: {
     kind: 'portrait',
     isSingle: true,

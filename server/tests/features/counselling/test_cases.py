@@ -57,6 +57,15 @@ def test_note_sets_the_next_follow_up(counsellor, case_path):
     assert counsellor.get(case_path).json()["follow_up_on"] == "2027-01-12"
 
 
+def test_retried_note_keeps_the_later_edits(counsellor, case_path):
+    note_id = uuid4()
+    send_note(counsellor, case_path, id=note_id)
+
+    send_note(counsellor, case_path, id=note_id, is_confidential=True)
+
+    assert list_note_values(counsellor, case_path, "is_confidential") == [True, False]
+
+
 def test_future_note_is_refused(counsellor, case_path):
     assert send_note(counsellor, case_path, date=TOMORROW).json()["code"] == "note_in_future"
 

@@ -70,15 +70,20 @@ async def insert_note(
     context: Context, case: CounsellingCase, kind: CaseNoteKind, values: dict[str, Any]
 ) -> None:
     """Add a note to the timeline, and mark the referral or alert that it answers as handled."""
+    defaults: dict[str, Any] = {"date": context.today, "text": ""}
     note = CaseNote(
         school_id=case.school_id,
         case_id=case.id,
         author_id=context.user.id,
         kind=kind,
         created_at=context.now,
-        **{"date": context.today, "text": ""} | values,
+        **defaults | values,
     )
-    await insert_record(context.session, note)
+    _, is_created = await insert_record(context.session, note)
+    if not is_created:
+        # After a timeout the author may have edited the form, or made the note confidential.
+        edits = note.model_dump(include={"date", "text", "is_confidential"})
+        await update_record(context.session, CaseNote, note.id, edits)
     if note.absence_threshold:
         await record_follow_up(context, case.student_id, note.absence_threshold)
     if note.incident_id:

@@ -1,6 +1,7 @@
 """Every feature's notification kinds, in alphabetical order of feature."""
 
 from dawam.features.accounts.notifications import ACCOUNT_NOTIFICATIONS
+from dawam.features.counselling.notifications import COUNSELLING_NOTIFICATIONS
 from dawam.features.covers.notifications import COVER_NOTIFICATIONS
 from dawam.features.exits.notifications import EXIT_NOTIFICATIONS
 from dawam.features.notifications.kinds import NotificationKind
@@ -8,6 +9,7 @@ from dawam.features.timetable.notifications import TIMETABLE_NOTIFICATIONS
 
 NOTIFICATION_KINDS: list[NotificationKind] = [
     *ACCOUNT_NOTIFICATIONS,
+    *COUNSELLING_NOTIFICATIONS,
     *COVER_NOTIFICATIONS,
     *EXIT_NOTIFICATIONS,
     *TIMETABLE_NOTIFICATIONS,
