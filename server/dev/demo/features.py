@@ -8,16 +8,21 @@ from dev.demo.accounts import seed_account_changes
 from dev.demo.counselling import seed_counselling
 from dev.demo.covers import seed_covers
 from dev.demo.exits import seed_exits
+from dev.demo.grades import seed_grades
 from dev.demo.notifications import seed_notifications
 from dev.demo.school import DemoSchool
 from dev.demo.sheets import seed_admin_entries
 from dev.demo.students import seed_students
+from dev.demo.teaching import seed_nominations, seed_strategy_logs
 
 FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
     seed_account_changes,
     seed_admin_entries,
     seed_notifications,
     seed_covers,
+    seed_grades,
+    seed_strategy_logs,
+    seed_nominations,
     seed_students,
     seed_exits,
     seed_counselling,

@@ -15,11 +15,13 @@ from dawam.features.health.router import router as health_router
 from dawam.features.imports.router import router as imports_router
 from dawam.features.live.router import router as live_router
 from dawam.features.media.router import router as media_router
+from dawam.features.nominations.router import router as nominations_router
 from dawam.features.notifications.router import router as notifications_router
 from dawam.features.schools.router import router as schools_router
 from dawam.features.setup.router import router as setup_router
 from dawam.features.sheets.router import router as sheets_router
 from dawam.features.staff.router import router as staff_router
+from dawam.features.strategies.router import router as strategies_router
 from dawam.features.students.router import router as students_router
 from dawam.features.timetable.router import router as timetable_router
 from dawam.features.timetable_editor.router import router as timetable_editor_router
@@ -40,11 +42,13 @@ ROUTERS = [
     imports_router,
     live_router,
     media_router,
+    nominations_router,
     notifications_router,
     schools_router,
     setup_router,
     sheets_router,
     staff_router,
+    strategies_router,
     timetable_editor_router,
     students_router,
     timetable_router,

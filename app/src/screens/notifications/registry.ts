@@ -4,6 +4,7 @@ import type { Schemas } from '../../services/api/types';
 import { coverNotificationKinds } from '../covers/notificationKinds';
 import { exitNotificationKinds } from '../exits/notificationKinds';
 import { incidentNotificationKinds } from '../incidents/notificationKinds';
+import { nominationNotificationKinds } from '../nominations/notificationKinds';
 import { timetableNotificationKinds } from '../timetable/notificationKinds';
 import { accountNotificationKinds } from './accountKinds';
 import type { NotificationKind } from './notificationKind';
@@ -16,6 +17,7 @@ const KINDS: Record<KindName, NotificationKind> = {
   ...coverNotificationKinds,
   ...exitNotificationKinds,
   ...incidentNotificationKinds,
+  ...nominationNotificationKinds,
   ...timetableNotificationKinds,
 };
 

@@ -4,6 +4,7 @@ from dawam.features.accounts.notifications import ACCOUNT_NOTIFICATIONS
 from dawam.features.counselling.notifications import COUNSELLING_NOTIFICATIONS
 from dawam.features.covers.notifications import COVER_NOTIFICATIONS
 from dawam.features.exits.notifications import EXIT_NOTIFICATIONS
+from dawam.features.nominations.notifications import NOMINATION_NOTIFICATIONS
 from dawam.features.notifications.kinds import NotificationKind
 from dawam.features.timetable.notifications import TIMETABLE_NOTIFICATIONS
 
@@ -12,5 +13,6 @@ NOTIFICATION_KINDS: list[NotificationKind] = [
     *COUNSELLING_NOTIFICATIONS,
     *COVER_NOTIFICATIONS,
     *EXIT_NOTIFICATIONS,
+    *NOMINATION_NOTIFICATIONS,
     *TIMETABLE_NOTIFICATIONS,
 ]
