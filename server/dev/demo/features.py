@@ -10,6 +10,7 @@ from dev.demo.covers import seed_covers
 from dev.demo.exits import seed_exits
 from dev.demo.grades import seed_grades
 from dev.demo.notifications import seed_notifications
+from dev.demo.plan import seed_plan, seed_self_evaluation
 from dev.demo.school import DemoSchool
 from dev.demo.sheets import seed_admin_entries
 from dev.demo.students import seed_students
@@ -23,6 +24,8 @@ FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
     seed_grades,
     seed_strategy_logs,
     seed_nominations,
+    seed_plan,
+    seed_self_evaluation,
     seed_students,
     seed_exits,
     seed_counselling,

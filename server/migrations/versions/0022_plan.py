@@ -8,3 +8,5 @@ down_revision = "0021_visits"
 
 def upgrade() -> None:
     run_script("0022_plan.sql")
+    run_script("0022_plan_framework.sql")
+    run_script("0022_plan_computed.sql")

@@ -17,7 +17,9 @@ from dawam.features.live.router import router as live_router
 from dawam.features.media.router import router as media_router
 from dawam.features.nominations.router import router as nominations_router
 from dawam.features.notifications.router import router as notifications_router
+from dawam.features.plan.router import router as plan_router
 from dawam.features.schools.router import router as schools_router
+from dawam.features.self_evaluation.router import router as self_evaluation_router
 from dawam.features.setup.router import router as setup_router
 from dawam.features.sheets.router import router as sheets_router
 from dawam.features.staff.router import router as staff_router
@@ -44,7 +46,9 @@ ROUTERS = [
     media_router,
     nominations_router,
     notifications_router,
+    plan_router,
     schools_router,
+    self_evaluation_router,
     setup_router,
     sheets_router,
     staff_router,

@@ -51,3 +51,10 @@ class DefaultBellScheduleError(ApiError):
 
     status_code = 409
     code = "default_bell_schedule_required"
+
+
+class AcademicYearMissingError(ApiError):
+    """The school has no academic year."""
+
+    status_code = 409
+    code = "academic_year_missing"
