@@ -1,6 +1,7 @@
 export { BarChart } from './charts/BarChart';
 export type { ChartPoint } from './charts/geometry';
 export { LineChart } from './charts/LineChart';
+export { ProgressRing } from './charts/ProgressRing';
 export { Avatar } from './content/Avatar';
 export { Banner } from './content/Banner';
 export { Chip, type ChipProps } from './content/Chip';

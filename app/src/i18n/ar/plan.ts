@@ -18,7 +18,7 @@ export const plan = {
   statuses: {
     met: 'متحقق',
     near: 'قريب',
-    behind: 'متأخر',
+    behind: 'يحتاج متابعة',
     unmeasured: 'لم يُقَس',
   },
   goal: {
@@ -63,14 +63,14 @@ export const plan = {
   sources: {
     manual: 'إدخال يدوي',
     attendance_rate: 'نسبة الحضور',
-    sheets_submitted: 'الكشوف المسلَّمة',
+    sheets_submitted: 'الكشوف المرسلة',
     covers_filled: 'حصص الانتظار المغطاة',
     visits_done: 'الزيارات المنفذة',
   },
   sourceHints: {
     manual: 'تسجّل قيمة لكل فترة، وتُحتسب آخرها.',
     attendance_rate: 'نسبة الحاضرين والمتأخرين من جميع ما رُصد في كشوف الحصص.',
-    sheets_submitted: 'نسبة الكشوف المسلَّمة من الكشوف المستحقة.',
+    sheets_submitted: 'نسبة الكشوف المرسلة من الكشوف المستحقة.',
     covers_filled: 'نسبة حصص الانتظار المسندة من الحصص المطلوبة.',
     visits_done: 'عدد الزيارات الصفية المكتملة منذ بداية العام.',
   },

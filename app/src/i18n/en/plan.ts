@@ -19,7 +19,7 @@ export const plan = {
   statuses: {
     met: 'Met',
     near: 'Close',
-    behind: 'Behind',
+    behind: 'Needs attention',
     unmeasured: 'Not measured',
   },
   goal: {

@@ -10,6 +10,7 @@ export { importsFeature } from './imports';
 export { mediaFeature } from './media';
 export { nominationsFeature } from './nominations';
 export { notificationsFeature } from './notifications';
+export { planFeature } from './plan';
 export { settingsFeature } from './settings';
 export { setupFeature } from './setup';
 export { sheetsFeature } from './sheets';

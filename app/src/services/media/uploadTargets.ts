@@ -20,6 +20,18 @@ export const UPLOAD_TARGETS = {
       api.put('/case-notes/{note_id}/photo', { path: { note_id }, body: { photo_key } }),
     topics: ['counselling'],
   },
+  evidencePhoto: {
+    kind: 'image',
+    isSingle: false,
+    // The record id is "<year id>/<criterion id>".
+    attach(recordId, key) {
+      const [year_id = '', criterion_id = ''] = recordId.split('/');
+      return api.put('/self-evaluations/{year_id}/criteria/{criterion_id}/photos/{key}', {
+        path: { year_id, criterion_id, key },
+      });
+    },
+    topics: ['selfEvaluation'],
+  },
   studentPhoto: {
     kind: 'portrait',
     isSingle: true,
