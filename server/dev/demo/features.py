@@ -9,6 +9,7 @@ from dev.demo.counselling import seed_counselling
 from dev.demo.covers import seed_covers
 from dev.demo.exits import seed_exits
 from dev.demo.grades import seed_grades
+from dev.demo.exams import seed_exams
 from dev.demo.notifications import seed_notifications
 from dev.demo.plan import seed_plan, seed_self_evaluation
 from dev.demo.school import DemoSchool
@@ -26,6 +27,7 @@ FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
     seed_nominations,
     seed_plan,
     seed_self_evaluation,
+    seed_exams,
     seed_students,
     seed_exits,
     seed_counselling,
