@@ -14,6 +14,7 @@ import { network } from './network';
 import { notifications } from './notifications';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
+import { scanFiles } from './scanFiles';
 import { secureStorage } from './secureStorage';
 import { uploadFiles } from './uploadFiles';
 
@@ -34,6 +35,7 @@ export function createBrowserAdapters(): DeviceAdapters {
     notifications,
     photoPicker,
     printer,
+    scanFiles,
     secureStorage,
     uploadFiles,
   };

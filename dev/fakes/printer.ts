@@ -13,10 +13,11 @@ function convertToBase64(blob: Blob): Promise<string> {
 }
 
 /** The browser's dialog both prints and saves as PDF. An automated run records the job instead. */
-async function openPrintDialog(job: PrintJob): Promise<void> {
+async function openPrintDialog(job: PrintJob): Promise<string | null> {
   if (window.automation) {
     window.automation.printJob = job;
-    return;
+    const base64 = await window.renderPdf?.(job.html);
+    return base64 ? `data:application/pdf;base64,${base64}` : null;
   }
   const frame = document.body.appendChild(document.createElement('iframe'));
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
@@ -24,6 +25,7 @@ async function openPrintDialog(job: PrintJob): Promise<void> {
   await frame.contentDocument?.fonts.ready;
   frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
   frame.contentWindow?.print();
+  return null;
 }
 
 export const printer: Printer = {

@@ -8,6 +8,23 @@ import type { Phone } from './Phone';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots', 'print');
 
+async function openDocument(phone: Phone, html: string) {
+  const page = await phone.page.context().newPage();
+  await page.setContent(html);
+  await page.evaluate(() => document.fonts.ready);
+  return page;
+}
+
+/** Makes the fake printer hand the app a real PDF file, as a phone does. Call before `launch`. */
+export async function enablePdfFiles(phone: Phone): Promise<void> {
+  await phone.page.exposeFunction('renderPdf', async (html: string) => {
+    const page = await openDocument(phone, html);
+    const pdf = await page.pdf({ preferCSSPageSize: true });
+    await page.close();
+    return pdf.toString('base64');
+  });
+}
+
 /**
  * Presses Save as PDF in the open print sheet, then renders the job with Chromium to
  * `screenshots/print/<name>.<language>.pdf`, with one PNG beside it for each page.
@@ -18,9 +35,7 @@ export async function capturePdf(phone: Phone, name: string) {
   const jobHandle = await phone.page.waitForFunction(() => window.automation?.printJob);
   const job = (await jobHandle.jsonValue())!;
 
-  const page = await phone.page.context().newPage();
-  await page.setContent(job.html);
-  await page.evaluate(() => document.fonts.ready);
+  const page = await openDocument(phone, job.html);
   const stem = `${name}.${await page.locator('html').getAttribute('lang')}`;
   const pdfPath = path.join(OUTPUT_DIRECTORY, `${stem}.pdf`);
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });

@@ -27,6 +27,14 @@ export function useMediaImage(key: string | null | undefined) {
   };
 }
 
+/** Returns a function that queues the file at `uri` for a record. */
+export function useEnqueueUpload(target: UploadTargetName) {
+  const { uploadFiles } = useAdapters();
+  const staffId = useProfile().id;
+  return (recordId: string, uri: string) =>
+    enqueueUpload(uploadFiles, { staffId, target, recordId }, uri);
+}
+
 /** The user's queued and refused uploads for one record. */
 export function useUploads(target: UploadTargetName, recordId: string) {
   const { uploadFiles } = useAdapters();

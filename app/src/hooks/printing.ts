@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useLanguage } from '../i18n';
+import { useLanguage, type Language } from '../i18n';
 import { useAdapters } from '../services/device/AdaptersContext';
 import {
   createFileName,
@@ -17,11 +17,20 @@ import { useProfile } from './profile';
 export type DocumentBuilder = (context: PrintContext) => PrintDocument | Promise<PrintDocument>;
 export type PrintAction = 'print' | 'sharePdf';
 
+export interface PrintOptions {
+  buildDocument: DocumentBuilder;
+  /** The document's language. The default is the app's. */
+  language?: Language;
+  /** Receives the temporary file after it was printed or shared. */
+  onPdfCreated?: (uri: string) => Promise<void>;
+}
+
 /** Prints a document or shares it as a PDF. Works offline unless `buildDocument` fetches. */
-export function usePrintDocument(buildDocument: DocumentBuilder) {
+export function usePrintDocument({ buildDocument, onPdfCreated, ...options }: PrintOptions) {
   const { printer } = useAdapters();
   const { school } = useProfile();
-  const language = useLanguage();
+  const appLanguage = useLanguage();
+  const language = options.language ?? appLanguage;
   const clock = useSchoolClock();
 
   return useMutation({
@@ -31,7 +40,8 @@ export function usePrintDocument(buildDocument: DocumentBuilder) {
         printer.readAsset(fontAssets[fontFamilies.regular]),
         printer.readAsset(fontAssets[fontFamilies.bold]),
       ]);
-      await printer[action](createPrintJob(document, language, { regular, bold }));
+      const uri = await printer[action](createPrintJob(document, language, { regular, bold }));
+      if (uri) await onPdfCreated?.(uri);
     },
   });
 }

@@ -8,6 +8,7 @@ import { createFakePhotoPicker, createFakeUploadFiles } from './media';
 import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
 import { createFakePrinter } from './printer';
+import { createFakeScanFiles } from './scanFiles';
 import { createFakeSecureStorage } from './secureStorage';
 
 export function createFakeAdapters() {
@@ -30,6 +31,7 @@ export function createFakeAdapters() {
     notifications: createFakeNotifications(),
     photoPicker: createFakePhotoPicker(),
     printer: createFakePrinter(),
+    scanFiles: createFakeScanFiles(),
     secureStorage: createFakeSecureStorage(),
     uploadFiles: createFakeUploadFiles(),
   } satisfies DeviceAdapters;

@@ -15,6 +15,7 @@ export { covers } from './covers';
 export { dashboard } from './dashboard';
 export { exits } from './exits';
 export { gate } from './gate';
+export { exams } from './exams';
 export { grades } from './grades';
 export { home } from './home';
 export { homework } from './homework';

@@ -6,6 +6,7 @@ export { coversFeature } from './covers';
 export { dashboardFeature } from './dashboard';
 export { exitsFeature } from './exits';
 export { gradesFeature } from './grades';
+export { examsFeature } from './exams';
 export { importsFeature } from './imports';
 export { mediaFeature } from './media';
 export { nominationsFeature } from './nominations';

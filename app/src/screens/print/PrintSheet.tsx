@@ -4,22 +4,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, BottomSheet, Button } from '../../components';
-import { usePrintDocument, type DocumentBuilder, type PrintAction } from '../../hooks/printing';
+import { usePrintDocument, type PrintAction, type PrintOptions } from '../../hooks/printing';
 import { translateError } from '../../i18n';
 import { ApiError } from '../../services/api/ApiError';
 
-export interface PrintSheetProps {
+export interface PrintSheetProps extends PrintOptions {
   title: string;
-  buildDocument: DocumentBuilder;
   /** Options shown above the buttons. */
   children?: ReactNode;
   onClose: () => void;
 }
 
 /** Offers Print and Save as PDF. Open while mounted. */
-export function PrintSheet({ title, buildDocument, children, onClose }: PrintSheetProps) {
+export function PrintSheet({ title, children, onClose, ...options }: PrintSheetProps) {
   const { t } = useTranslation();
-  const { mutate, isPending, variables, error } = usePrintDocument(buildDocument);
+  const { mutate, isPending, variables, error } = usePrintDocument(options);
 
   // The sheet closes afterwards: iOS cannot present a dialog from a modal that is being dismissed.
   const getButtonProps = (action: PrintAction) => ({

@@ -15,6 +15,7 @@ import { network } from './network';
 import { notifications } from './notifications';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
+import { scanFiles } from './scanFiles';
 import { secureStorage } from './secureStorage';
 import { uploadFiles } from './uploadFiles';
 
@@ -35,6 +36,7 @@ export function createDeviceAdapters() {
     notifications,
     photoPicker,
     printer,
+    scanFiles,
     secureStorage,
     uploadFiles,
   };

@@ -11,13 +11,16 @@ export interface SharedFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+/** The rendered file, kept until the next export. Null where the platform exposes none. */
+type PdfUri = string | null;
+
 export interface Printer {
   /** Returns a bundled file in base64, for embedding in a page. */
   readAsset: (assetModule: number) => Promise<string>;
   /** Opens the system's print dialog. Resolves also when the user cancels. */
-  print: (job: PrintJob) => Promise<void>;
+  print: (job: PrintJob) => Promise<PdfUri>;
   /** Opens the share sheet with the job as a PDF file. */
-  sharePdf: (job: PrintJob) => Promise<void>;
+  sharePdf: (job: PrintJob) => Promise<PdfUri>;
   shareFile: (file: SharedFile) => Promise<void>;
 }
 
@@ -64,11 +67,13 @@ export const printer: Printer = {
       // iOS reports a cancelled dialog as an error.
       if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
     }
+    return uri;
   },
 
   async sharePdf(job) {
     const { uri } = await renderPdf(job, job.fileName);
     await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    return uri;
   },
 
   async shareFile({ fileName, mimeType, bytes }) {

@@ -11,6 +11,10 @@ interface UploadTarget {
   topics: string[];
 }
 
+/** The `recordId` of a record that two values identify. */
+export const joinRecordId = (first: string, second: string | number) => `${first}/${second}`;
+const splitRecordId = (recordId: string) => recordId.split('/') as [string, string];
+
 /** The records that take queued uploads. The queue stores these names, so do not rename one. */
 export const UPLOAD_TARGETS = {
   caseNotePhoto: {
@@ -31,6 +35,28 @@ export const UPLOAD_TARGETS = {
       });
     },
     topics: ['selfEvaluation'],
+  },
+  answerSheet: {
+    kind: 'image',
+    isSingle: true,
+    attach(recordId, image_key) {
+      const [exam_id, student_id] = splitRecordId(recordId);
+      return api.put('/exams/{exam_id}/results/{student_id}/image', {
+        path: { exam_id, student_id },
+        body: { image_key },
+      });
+    },
+    topics: ['grades'],
+  },
+  examPdf: {
+    kind: 'pdf',
+    isSingle: true,
+    attach(recordId, pdf_key) {
+      const [exam_id, revision] = splitRecordId(recordId);
+      const body = { pdf_key, revision: Number(revision) };
+      return api.put('/exams/{exam_id}/pdf', { path: { exam_id }, body });
+    },
+    topics: ['grades'],
   },
   studentPhoto: {
     kind: 'portrait',

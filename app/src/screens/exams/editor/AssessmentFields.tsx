@@ -30,7 +30,7 @@ export function AssessmentFields({ control }: { control: ExamControl }) {
         name="course"
         label={t('exams.editor.course')}
         options={courseOptions}
-        query={query}
+        isLoading={query.isLoading}
       />
       <TextField control={control} name="title" label={t('exams.editor.titleLabel')} />
       <SegmentedField
