@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from decimal import Decimal
+from typing import Any
 from uuid import uuid4
 
 from sqlmodel import Session
@@ -62,7 +63,7 @@ def generate_answers(demo: DemoSchool, questions: list[Question]) -> list[int | 
 def add_results(
     session: Session, demo: DemoSchool, exam: Exam, plan: ExamPlan, roster: list[Student]
 ) -> None:
-    course = {"school_id": exam.school_id, "class_id": exam.class_id, "subject": exam.subject}
+    course = exam.model_dump(include={"school_id", "class_id", "subject"})
     seats, results, scores = [], [], []
     for number, student in enumerate(roster, start=1):
         fields = {"student_id": student.id, **course}
@@ -91,7 +92,11 @@ def seed_exams(session: Session, demo: DemoSchool) -> None:
         if school_class.id in subjects
     ]
     for plan, (class_id, roster) in zip(EXAM_PLANS, reversed(taught_classes), strict=False):
-        course = {"school_id": demo.school.id, "class_id": class_id, "subject": subjects[class_id]}
+        course: dict[str, Any] = {
+            "school_id": demo.school.id,
+            "class_id": class_id,
+            "subject": subjects[class_id],
+        }
         assessment = Assessment(
             teacher_id=teacher.id,
             kind=AssessmentKind.QUIZ,
