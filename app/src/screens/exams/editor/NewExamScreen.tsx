@@ -21,12 +21,12 @@ import {
 import { QuestionsSection } from './QuestionsSection';
 import { useExamForm } from './useExamForm';
 
-export interface NewExamParams {
+export type NewExamParams = {
   /** The gradebook column to grade into. Without it, the exam creates one. */
   assessment?: Schemas['AssessmentSummary'];
   /** An exam to copy. */
   source?: Exam;
-}
+};
 
 function getInitialValues({ assessment, source }: NewExamParams, date: string): ExamFormValues {
   if (source) return { ...getExamValues(source), course: '', date };
