@@ -19,6 +19,7 @@ from dawam.features.media.router import router as media_router
 from dawam.features.nominations.router import router as nominations_router
 from dawam.features.notifications.router import router as notifications_router
 from dawam.features.plan.router import router as plan_router
+from dawam.features.reports.router import router as reports_router
 from dawam.features.schools.router import router as schools_router
 from dawam.features.self_evaluation.router import router as self_evaluation_router
 from dawam.features.setup.router import router as setup_router
@@ -49,6 +50,7 @@ ROUTERS = [
     nominations_router,
     notifications_router,
     plan_router,
+    reports_router,
     schools_router,
     self_evaluation_router,
     setup_router,

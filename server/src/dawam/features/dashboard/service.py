@@ -39,6 +39,10 @@ async def get_dashboard(context: Context) -> Dashboard:
 
 async def get_day_attendance(context: Context, day: date) -> DayAttendance:
     context.require_permission(Permission.READ_DASHBOARD)
+    return await load_day_attendance(context, day)
+
+
+async def load_day_attendance(context: Context, day: date) -> DayAttendance:
     parameters = {"school_id": context.user.school_id, "date": day}
     return DayAttendance(
         classes=await run_sql(context.session, LIST_CLASS_ATTENDANCE, **parameters),

@@ -7,5 +7,6 @@ async def delete_expired_records(resources: Resources) -> None:
         await run_sql(
             session,
             """SELECT app.delete_finished_jobs(), app.delete_old_notifications(),
-                app.delete_expired_sessions(), app.delete_expired_uploads()""",
+                app.delete_expired_sessions(), app.delete_expired_uploads(),
+                app.delete_expired_reports()""",
         )

@@ -70,7 +70,7 @@ SUMMARISE_WEEKS = """
     GROUP BY week.starts_on ORDER BY week.starts_on
 """
 
-LIST_RECENT_EXCEPTIONS = """
+LIST_EXCEPTIONS = """
     SELECT date, attendance, origin, array_agg(period_index ORDER BY period_index) AS period_indexes
     FROM sheet_entry AS entry
     WHERE student_id = :student_id AND attendance <> 'present'
@@ -79,8 +79,10 @@ LIST_RECENT_EXCEPTIONS = """
             SELECT period_index FROM app.resolve_periods(:school_id, :today, :today)
             WHERE starts_at <= app.get_now() OR entry.origin = 'late_arrival'
         ))
-    GROUP BY date, attendance, origin ORDER BY date DESC, min(period_index) DESC LIMIT 6
+    GROUP BY date, attendance, origin
 """
+
+LIST_RECENT_EXCEPTIONS = f"{LIST_EXCEPTIONS} ORDER BY date DESC, min(period_index) DESC LIMIT 6"
 
 COUNT_UNEXCUSED_DAYS = """
     SELECT count(*) FROM app.list_unexcused_days(:school_id, :year_start, :today)
