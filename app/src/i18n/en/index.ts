@@ -30,6 +30,7 @@ export { plan } from './plan';
 export { print } from './print';
 export { reminders } from './reminders';
 export { selfEvaluation } from './selfEvaluation';
+export { reports } from './reports';
 export { settings } from './settings';
 export { setup } from './setup';
 export { sheets } from './sheets';

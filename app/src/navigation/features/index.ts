@@ -12,6 +12,7 @@ export { mediaFeature } from './media';
 export { nominationsFeature } from './nominations';
 export { notificationsFeature } from './notifications';
 export { planFeature } from './plan';
+export { reportsFeature } from './reports';
 export { settingsFeature } from './settings';
 export { setupFeature } from './setup';
 export { sheetsFeature } from './sheets';

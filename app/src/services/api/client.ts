@@ -63,4 +63,10 @@ export const api = {
     path: Path,
     ...[options]: RequestArguments<'get', Path>
   ) => request<ArrayBuffer>({ responseType: 'arraybuffer' }, path, options as RequestOptions),
+  /** Sends a POST request for a binary response. */
+  postAndDownload: <Path extends ApiPath<'post'>>(
+    path: Path,
+    ...[options]: RequestArguments<'post', Path>
+  ) =>
+    request<ArrayBuffer>({ method: 'post', responseType: 'arraybuffer' }, path, options as RequestOptions),
 };
