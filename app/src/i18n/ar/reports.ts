@@ -125,10 +125,7 @@ export const reports = {
   plan: {
     title: 'إنجاز الخطة',
     description: 'مؤشرات الأداء مقابل المستهدف',
-    goal: 'الهدف',
-    goals: 'الأهداف',
     indicators: 'المؤشرات',
-    unit: 'الوحدة',
     empty: 'لا أهداف في خطة هذا العام بعد. اختر عامًا آخر.',
   },
   selfEvaluation: {

@@ -121,10 +121,7 @@ export const reports = {
   plan: {
     title: 'Plan progress',
     description: 'Indicators against their targets',
-    goal: 'Goal',
-    goals: 'Goals',
     indicators: 'Indicators',
-    unit: 'Unit',
     empty: 'This year’s plan has no goals yet. Choose another year.',
   },
   selfEvaluation: {

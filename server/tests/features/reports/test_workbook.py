@@ -14,7 +14,7 @@ def post_table(user, column_types, rows, language="ar", **fields):
 
 
 def open_workbook(response):
-    return CalamineWorkbook.from_filelike(BytesIO(response.content))
+    return CalamineWorkbook.from_filelike(BytesIO(response.content), load_merged_cells=False)
 
 
 def read_last_row(response):

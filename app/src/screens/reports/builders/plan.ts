@@ -28,9 +28,9 @@ export function buildPlanReport(context: PrintContext, plan: Plan): Report {
     ],
     tables: [
       createTable(
-        t('reports.plan.goals'),
+        t('plan.goals'),
         [
-          { title: t('reports.plan.goal'), getCell: (goal) => goal.title },
+          { title: t('plan.goal.title'), getCell: (goal) => goal.title },
           progressColumn,
           {
             title: t('reports.plan.indicators'),
@@ -47,13 +47,13 @@ export function buildPlanReport(context: PrintContext, plan: Plan): Report {
           progressColumn,
           { title: t('plan.indicator.actual'), type: 'number', getCell: (row) => row.actual },
           { title: t('plan.indicator.target'), type: 'number', getCell: (row) => row.target },
-          { title: t('reports.plan.unit'), getCell: (row) => row.unit },
+          { title: t('plan.indicator.unit'), getCell: (row) => row.unit },
           {
             title: t('reports.status'),
             getCell: (row) => t(`plan.statuses.${getStatus(row.progress_percent)}`),
           },
           { title: t('plan.indicator.owner'), getCell: (row) => row.owner?.full_name ?? null },
-          { title: t('reports.plan.goal'), getCell: (row) => row.goalTitle },
+          { title: t('plan.goal.title'), getCell: (row) => row.goalTitle },
         ],
         indicators,
       ),

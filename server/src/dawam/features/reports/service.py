@@ -94,7 +94,9 @@ async def get_student_record(
     unexcused_day_count = scores = affairs = None
     if context.has_permission(Permission.READ_SHEETS):
         unexcused_day_count = await fetch_value(
-            session, COUNT_UNEXCUSED_DAYS, **parameters | {"year_start": from_date, "today": to_date}
+            session,
+            COUNT_UNEXCUSED_DAYS,
+            **parameters | {"year_start": from_date, "today": to_date},
         )
     if context.user.permissions & {Permission.READ_GRADES, Permission.TEACH}:
         scores = await run_sql(session, queries.LIST_STUDENT_SCORES, **parameters)
