@@ -14,7 +14,9 @@ async function saveAsPdf(phone: Phone, name: string) {
   return pdf;
 }
 
-test('a principal runs a long attendance report on the worker and exports it', async ({ phone }) => {
+test('a principal runs a long attendance report on the worker and exports it', async ({
+  phone,
+}) => {
   await phone.launch('principal');
   await phone.page.getByRole('tab', { name: 'المزيد' }).click();
   await phone.getButton('التقارير').click();

@@ -18,7 +18,10 @@ defineScreen<Schemas['AttendanceReportStatus']>('attendance-report', {
   open: (phone) => phone.navigate('AttendanceReport'),
   endpoint: /^\/reports\/attendance$/,
   method: 'POST',
-  toEmpty: ({ report, ...status }) => ({ ...status, report: report && { ...report, students: [] } }),
+  toEmpty: ({ report, ...status }) => ({
+    ...status,
+    report: report && { ...report, students: [] },
+  }),
   states: {
     form: (phone) => phone.getButton(new RegExp(`^${phone.t('reports.range.label')}`)).click(),
     print: (phone) => phone.getButton(phone.t('print.open')).click(),

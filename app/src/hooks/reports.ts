@@ -70,7 +70,9 @@ export function useGradesReport(course?: { class_id: string; subject: string; te
 }
 
 export function usePlanReport(year_id?: string) {
-  return useReportQuery('plan', { year_id }, (query, signal) => api.get('/plan', { query, signal }));
+  return useReportQuery('plan', { year_id }, (query, signal) =>
+    api.get('/plan', { query, signal }),
+  );
 }
 
 export function useSelfEvaluationReport(year_id?: string) {

@@ -29,7 +29,8 @@ export const reports = {
   },
   job: {
     title: 'Preparing the report',
-    message: 'A long range takes a little longer. Keep this screen open and the report will appear.',
+    message:
+      'A long range takes a little longer. Keep this screen open and the report will appear.',
   },
   absence: {
     title: 'Daily absence',

@@ -1,12 +1,24 @@
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 
-import { AbsenceReportScreen, AttendanceReportScreen } from '../../screens/reports/AttendanceReportScreens';
+import {
+  AbsenceReportScreen,
+  AttendanceReportScreen,
+} from '../../screens/reports/AttendanceReportScreens';
 import { listPermittedReports } from '../../screens/reports/catalogue';
-import { GradesReportScreen, type GradesReportParams } from '../../screens/reports/GradesReportScreen';
+import {
+  GradesReportScreen,
+  type GradesReportParams,
+} from '../../screens/reports/GradesReportScreen';
 import { ReportsScreen } from '../../screens/reports/ReportsScreen';
 import { CoverReportScreen, StrategyReportScreen } from '../../screens/reports/StaffReportScreens';
-import { StudentRecordScreen, StudentRecordSearchScreen } from '../../screens/reports/StudentRecordScreens';
-import { PlanReportScreen, SelfEvaluationReportScreen } from '../../screens/reports/YearReportScreens';
+import {
+  StudentRecordScreen,
+  StudentRecordSearchScreen,
+} from '../../screens/reports/StudentRecordScreens';
+import {
+  PlanReportScreen,
+  SelfEvaluationReportScreen,
+} from '../../screens/reports/YearReportScreens';
 import type { Feature } from '../feature';
 
 declare module '../routes' {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, QueryView, type Action } from '../../components';
 import { useGradebook, type Course } from '../../hooks/grades';
+import { GradesReportLink } from '../reports/ReportLinks';
 import { CourseScreen } from './CourseScreen';
 import { GradeGrid } from './GradeGrid';
 import { useAddAction } from './useAddAction';
@@ -43,7 +44,12 @@ export function GradebookScreen() {
     <CourseScreen
       title={t('grades.title')}
       selection={selection}
-      actions={addAction && <IconButton {...addAction} variant="primary" />}
+      actions={
+        <>
+          <GradesReportLink {...selection} />
+          {addAction && <IconButton {...addAction} variant="primary" />}
+        </>
+      }
     >
       {(course) => (
         <Gradebook

@@ -55,7 +55,9 @@ export function ReportActions({ context, report, buildDocument }: ReportActionsP
                     title={title}
                     subtitle={t('reports.rowCount', { count: rows.length })}
                     value={!isExcluded[title]}
-                    onChange={(isIncluded) => setIsExcluded({ ...isExcluded, [title]: !isIncluded })}
+                    onChange={(isIncluded) =>
+                      setIsExcluded({ ...isExcluded, [title]: !isIncluded })
+                    }
                   />
                 ))}
               </ListCard>

@@ -70,7 +70,11 @@ function TableGrid({ context, table }: ReportTableProps) {
 
   return (
     <Card padding="none" className="flex-row overflow-hidden">
-      <View aria-hidden className="border-e border-line" style={{ width: width * PINNED_WIDTH_SHARE }}>
+      <View
+        aria-hidden
+        className="border-e border-line"
+        style={{ width: width * PINNED_WIDTH_SHARE }}
+      >
         {rows.map(([text], rowIndex) => (
           <View key={rowIndex} {...getRowProps(rowIndex)}>
             <View className="flex-1 px-3">
@@ -79,7 +83,12 @@ function TableGrid({ context, table }: ReportTableProps) {
           </View>
         ))}
       </View>
-      <ScrollView horizontal persistentScrollbar tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        tabIndex={0}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
         <View role="list" className="grow">
           {rows.map((texts, rowIndex) => (
             <View

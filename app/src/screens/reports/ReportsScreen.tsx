@@ -4,7 +4,15 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Card, EmptyState, Screen, ScrollBody, SectionHeader, Text } from '../../components';
+import {
+  Avatar,
+  Card,
+  EmptyState,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  Text,
+} from '../../components';
 import { useProfile } from '../../hooks/profile';
 import { listPermittedReports, REPORT_GROUPS } from './catalogue';
 

@@ -1,6 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Eye from 'lucide-react-native/icons/eye';
 import FileUser from 'lucide-react-native/icons/file-user';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -27,15 +26,70 @@ interface CatalogueEntry {
 }
 
 const CATALOGUE = [
-  { name: 'absence', group: 'students', route: 'AbsenceReport', icon: UserX, tone: 'danger', permissions: ['read_sheets'] },
-  { name: 'attendance', group: 'students', route: 'AttendanceReport', icon: CalendarCheck, tone: 'success', permissions: ['read_sheets'] },
-  { name: 'student', group: 'students', route: 'StudentRecordSearch', icon: FileUser, tone: 'info', permissions: ['read_students', 'teach'] },
-  { name: 'grades', group: 'students', route: 'GradesReport', icon: NotebookPen, tone: 'warning', permissions: ['read_grades', 'teach'] },
-  { name: 'covers', group: 'staff', route: 'CoverReport', icon: Repeat2, tone: 'success', permissions: ['read_covers'] },
-  { name: 'strategies', group: 'staff', route: 'StrategyReport', icon: Lightbulb, tone: 'warning', permissions: ['read_strategy_logs', 'teach'] },
-  { name: 'visit', group: 'staff', route: 'Visits', icon: Eye, tone: 'info', permissions: ['manage_visits', 'teach'] },
-  { name: 'plan', group: 'school', route: 'PlanReport', icon: Target, tone: 'accent', permissions: ['read_plan'] },
-  { name: 'selfEvaluation', group: 'school', route: 'SelfEvaluationReport', icon: ClipboardCheck, tone: 'accent', permissions: ['read_plan'] },
+  {
+    name: 'absence',
+    group: 'students',
+    route: 'AbsenceReport',
+    icon: UserX,
+    tone: 'danger',
+    permissions: ['read_sheets'],
+  },
+  {
+    name: 'attendance',
+    group: 'students',
+    route: 'AttendanceReport',
+    icon: CalendarCheck,
+    tone: 'success',
+    permissions: ['read_sheets'],
+  },
+  {
+    name: 'student',
+    group: 'students',
+    route: 'StudentRecordSearch',
+    icon: FileUser,
+    tone: 'info',
+    permissions: ['read_students', 'teach'],
+  },
+  {
+    name: 'grades',
+    group: 'students',
+    route: 'GradesReport',
+    icon: NotebookPen,
+    tone: 'warning',
+    permissions: ['read_grades', 'teach'],
+  },
+  {
+    name: 'covers',
+    group: 'staff',
+    route: 'CoverReport',
+    icon: Repeat2,
+    tone: 'success',
+    permissions: ['read_covers'],
+  },
+  {
+    name: 'strategies',
+    group: 'staff',
+    route: 'StrategyReport',
+    icon: Lightbulb,
+    tone: 'warning',
+    permissions: ['read_strategy_logs', 'teach'],
+  },
+  {
+    name: 'plan',
+    group: 'school',
+    route: 'PlanReport',
+    icon: Target,
+    tone: 'accent',
+    permissions: ['read_plan'],
+  },
+  {
+    name: 'selfEvaluation',
+    group: 'school',
+    route: 'SelfEvaluationReport',
+    icon: ClipboardCheck,
+    tone: 'accent',
+    permissions: ['read_plan'],
+  },
 ] as const satisfies CatalogueEntry[];
 
 export function listPermittedReports(profile: Profile) {

@@ -7,6 +7,7 @@ import { useStudent } from '../../hooks/students';
 import { CasesSection } from '../cases/CasesSection';
 import { PermitsSection } from '../exits/PermitsSection';
 import { IncidentsSection } from '../incidents/IncidentsSection';
+import { StudentRecordLink } from '../reports/ReportLinks';
 import { CallGuardianButton, GuardianSection } from './profile/GuardianSection';
 import { HeaderSection } from './profile/HeaderSection';
 import { ManagementSection } from './profile/ManagementSection';
@@ -23,6 +24,7 @@ export function StudentProfileScreen({ route }: StaticScreenProps<{ studentId: s
   return (
     <Screen
       title={t('students.profile.title')}
+      actions={<StudentRecordLink studentId={route.params.studentId} />}
       footer={guardian ? <CallGuardianButton phone={guardian.phone} /> : undefined}
     >
       <QueryView

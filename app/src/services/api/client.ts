@@ -68,5 +68,9 @@ export const api = {
     path: Path,
     ...[options]: RequestArguments<'post', Path>
   ) =>
-    request<ArrayBuffer>({ method: 'post', responseType: 'arraybuffer' }, path, options as RequestOptions),
+    request<ArrayBuffer>(
+      { method: 'post', responseType: 'arraybuffer' },
+      path,
+      options as RequestOptions,
+    ),
 };

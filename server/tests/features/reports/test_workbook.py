@@ -14,11 +14,11 @@ def post_table(user, column_types, rows, language="ar", **fields):
 
 
 def open_workbook(response):
-    return CalamineWorkbook.from_filelike(BytesIO(response.content), load_merged_cells=False)
+    return CalamineWorkbook.from_filelike(BytesIO(response.content))
 
 
 def read_last_row(response):
-    return open_workbook(response).get_sheet_by_index(0).to_python()[-1]
+    return open_workbook(response).get_sheet_by_index(0, load_merged_cells=False).to_python()[-1]
 
 
 def read_sheet_xml(response):

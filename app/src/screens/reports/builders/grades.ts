@@ -21,20 +21,18 @@ export function buildGradesReport(
   const { assessments, term } = gradebook;
   const classPercent = calculateClassPercent(rows, assessments);
   const totalRows = rows.map((row) => ({ ...row, ...calculateTotal(row, assessments) }));
-  const scoreColumns = assessments.map(
-    (assessment): Column<GridRow> => ({
-      title:
-        assessment.max_score === null
-          ? assessment.title
-          : t('reports.grades.columnTitle', {
-              title: assessment.title,
-              maxScore: assessment.max_score,
-            }),
-      type: 'number',
-      getCell: (row) => toScoreCell(context, getScore(row, assessment)),
-      total: summarizeColumn(rows, assessment).average,
-    }),
-  );
+  const scoreColumns = assessments.map((assessment): Column<GridRow> => ({
+    title:
+      assessment.max_score === null
+        ? assessment.title
+        : t('reports.grades.columnTitle', {
+            title: assessment.title,
+            maxScore: assessment.max_score,
+          }),
+    type: 'number',
+    getCell: (row) => toScoreCell(context, getScore(row, assessment)),
+    total: summarizeColumn(rows, assessment).average,
+  }));
 
   return {
     title: t('reports.grades.title'),
