@@ -9,8 +9,8 @@ from dawam.features.classes.router import router as classes_router
 from dawam.features.counselling.router import router as counselling_router
 from dawam.features.covers.router import router as covers_router
 from dawam.features.dashboard.router import router as dashboard_router
-from dawam.features.exits.router import router as exits_router
 from dawam.features.exams.router import router as exams_router
+from dawam.features.exits.router import router as exits_router
 from dawam.features.grades.router import router as grades_router
 from dawam.features.health.router import router as health_router
 from dawam.features.imports.router import router as imports_router
