@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import text
 
 from tests.support.attendance import LAST_MONDAY, change_enrolment, mark_lesson, send_excuse
 from tests.support.counselling import add_case, add_incident
@@ -34,10 +35,39 @@ def test_alert_names_the_highest_threshold(school, student, counsellor, day_coun
 
 def test_excuse_ends_an_alert(school, student, counsellor, principal):
     add_absent_days(school, student, 3)
+    list_alerts(counsellor)
 
     send_excuse(principal, student, LAST_MONDAY)
 
     assert list_alerts(counsellor) == []
+
+
+def test_recording_another_lesson_ends_an_alert(school, student, counsellor):
+    school.add_lesson(school.teacher, period_index=1)
+    add_absent_days(school, student, 3)
+    list_alerts(counsellor)
+
+    mark_lesson(school, school.students[1], LAST_MONDAY, 1, participation=1)
+
+    assert list_alerts(counsellor) == []
+
+
+def test_change_committed_after_a_refresh_is_not_lost(school, student, counsellor, factory):
+    add_absent_days(school, student, 3)
+    excuse = text("UPDATE sheet_entry SET attendance = 'excused' WHERE student_id = :id")
+    factory.session.connection().execute(excuse, {"id": student.id})
+    list_alerts(counsellor)
+
+    factory.session.commit()
+
+    assert list_alerts(counsellor) == []
+
+
+def test_teacher_reads_no_stored_unexcused_day(school, student, counsellor):
+    add_absent_days(school, student, 3)
+    list_alerts(counsellor)
+
+    assert school.teacher.run_sql("SELECT date FROM unexcused_day") == []
 
 
 def test_withdrawal_ends_an_alert(school, student, counsellor, principal):

@@ -14,10 +14,10 @@ from dawam.features.students.queries import GET_YEAR_START
 async def list_alerts(context: Context, page: PageRequest) -> tuple[Page[AbsenceAlert], int]:
     """Return a page of the enrolled students past a threshold not yet followed up, and a total."""
     context.require_permission(Permission.MANAGE_STUDENT_AFFAIRS)
+    await run_sql(context.session, "SELECT app.refresh_unexcused_days()")
     rows = await run_sql(
         context.session,
         queries.LIST_ABSENCE_ALERTS,
-        school_id=context.user.school_id,
         year_start=await fetch_value(context.session, GET_YEAR_START, today=context.today),
         today=context.today,
         thresholds=list(get_args(AbsenceThreshold)),

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlmodel import Field
 
 from dawam.core.models import SchoolRecord, SchoolRow, build_enum_type
+from dawam.features.sheets.models import SheetRow
 
 
 class CaseNoteKind(StrEnum):
@@ -60,3 +61,16 @@ class AbsenceFollowUp(SchoolRow, table=True):
     date: dt.date = Field(primary_key=True)
     threshold: int = Field(primary_key=True)
     recorded_by: UUID
+
+
+class UnexcusedDay(SchoolRow, table=True):
+    """Current only after `app.refresh_unexcused_days`."""
+
+    __tablename__ = "unexcused_day"
+
+    date: dt.date = Field(primary_key=True)
+    student_id: UUID = Field(primary_key=True)
+
+
+class ChangedSheet(SheetRow, table=True):
+    __tablename__ = "changed_sheet"

@@ -94,7 +94,7 @@ LIST_ABSENCE_ALERTS = f"""
         SELECT student_id, day_count, last_date, threshold, count(*) OVER () AS total_count
         FROM (
             SELECT student_id, count(*) AS day_count, max(date) AS last_date
-            FROM app.list_unexcused_days(:school_id, :year_start, :today) GROUP BY student_id
+            FROM unexcused_day WHERE date BETWEEN :year_start AND :today GROUP BY student_id
         ) AS absence, LATERAL (
             SELECT max(threshold) AS threshold
             FROM unnest(CAST(:thresholds AS integer[])) AS threshold WHERE threshold <= day_count
@@ -102,10 +102,10 @@ LIST_ABSENCE_ALERTS = f"""
         WHERE threshold > (
             SELECT coalesce(max(threshold), 0) FROM absence_follow_up
             WHERE student_id = absence.student_id AND date >= :year_start
-        ) AND EXISTS (
-            SELECT FROM enrolment
-            WHERE student_id = absence.student_id AND (ends_on IS NULL OR ends_on >= :today)
-        )
+        ) AND (
+            SELECT max(coalesce(ends_on, :today)) FROM enrolment
+            WHERE student_id = absence.student_id
+        ) >= :today
         ORDER BY day_count DESC, last_date DESC, student_id OFFSET :offset LIMIT :limit
     ) AS item
     ORDER BY day_count DESC, last_date DESC, student_id
