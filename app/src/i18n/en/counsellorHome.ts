@@ -2,7 +2,7 @@ export const counsellorHome = {
   workload: 'Waiting for you',
   openCaseCount_one: '{{count}} open case',
   openCaseCount_other: '{{count}} open cases',
-  figures: { referrals: 'Referrals', followUps: 'Follow-ups', alerts: 'Absences' },
+  figures: { referrals: 'Referrals', followUps: 'Follow-ups', alerts: 'Absence alerts' },
   referrals: 'Referrals waiting',
   followUps: 'Follow-ups due',
   record: 'Record',

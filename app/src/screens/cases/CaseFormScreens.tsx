@@ -10,7 +10,7 @@ import type { Student } from '../../hooks/students';
 import { createId } from '../../services/api/createId';
 import type { Schemas } from '../../services/api/types';
 import { fieldRules } from '../../utils';
-import { StudentField } from '../students/StudentPicker';
+import { FormStudent } from '../students/FormStudent';
 import { studentRules } from '../students/studentRules';
 import { FollowUpField } from './FollowUpField';
 
@@ -45,12 +45,7 @@ export function OpenCaseScreen({ route }: StaticScreenProps<OpenCaseParams>) {
       onSubmit={(values) => openCase.mutateAsync({ id, ...source, ...values })}
       onSaved={() => navigation.dispatch(StackActions.replace('CounsellingCase', { caseId: id }))}
     >
-      <StudentField
-        control={control}
-        name="student_id"
-        label={t('common.labels.student')}
-        disabled={Boolean(student)}
-      />
+      <FormStudent control={control} name="student_id" student={student} />
       <TextField control={control} name="topic" label={t('cases.topic')} />
       <MultilineField control={control} name="summary" label={t('cases.summary')} isOptional />
       <FollowUpField control={control} name="follow_up_on" />

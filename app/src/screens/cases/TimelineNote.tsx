@@ -14,7 +14,7 @@ import { Avatar, Button, Card, Chip, IconButton, Text } from '../../components';
 import { useMediaImage, useUploads } from '../../hooks/media';
 import { useProfile } from '../../hooks/profile';
 import type { Schemas } from '../../services/api/types';
-import { useFormat } from '../../utils';
+import { isolateText, useFormat } from '../../utils';
 import { formatCategory } from '../incidents/categories';
 import { UploadBanner } from '../media/UploadBanner';
 import { NotePhoto } from './NotePhoto';
@@ -102,7 +102,7 @@ export function TimelineNote({ note, isLast }: NoteProps & { isLast: boolean }) 
             />
           )}
         </View>
-        {note.text ? <Text>{note.text}</Text> : null}
+        {note.text ? <Text>{isolateText(note.text)}</Text> : null}
         <NoteAttachments note={note} />
       </Card>
     </View>

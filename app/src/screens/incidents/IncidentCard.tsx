@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card, Text } from '../../components';
 import type { Incident } from '../../hooks/incidents';
-import { useFormat } from '../../utils';
+import { isolateText, useFormat } from '../../utils';
 import { StudentListRow } from '../students/StudentListRow';
 import { formatCategory } from './categories';
 import { IncidentChips } from './IncidentChips';
@@ -20,7 +20,7 @@ export function IncidentCard({ incident, onPress }: { incident: Incident; onPres
           <Text variant="label">{formatCategory(t, incident.category)}</Text>
           {incident.note ? (
             <Text variant="caption" tone="muted" numberOfLines={2}>
-              {incident.note}
+              {isolateText(incident.note)}
             </Text>
           ) : null}
         </View>

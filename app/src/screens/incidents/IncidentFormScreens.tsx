@@ -15,7 +15,7 @@ import { useProfile } from '../../hooks/profile';
 import type { Student } from '../../hooks/students';
 import { createId } from '../../services/api/createId';
 import { fieldRules, useSchoolClock } from '../../utils';
-import { StudentField } from '../students/StudentPicker';
+import { FormStudent } from '../students/FormStudent';
 import { IncidentCard } from './IncidentCard';
 import { IncidentFields } from './IncidentFields';
 import { buildEmptyValues, buildIncidentValues, incidentSchema } from './incidentForm';
@@ -45,12 +45,7 @@ export function AddIncidentScreen({ route }: StaticScreenProps<AddIncidentParams
         createIncident.mutateAsync({ id, ...values, ...details })
       }
     >
-      <StudentField
-        control={form.control}
-        name="student_id"
-        label={t('common.labels.student')}
-        disabled={Boolean(student)}
-      />
+      <FormStudent control={form.control} name="student_id" student={student} />
       <IncidentFields form={form}>
         {!isCounsellor && (
           <SwitchField

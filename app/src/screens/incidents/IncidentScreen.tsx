@@ -17,7 +17,7 @@ import {
 } from '../../components';
 import { useIncident, type Incident } from '../../hooks/incidents';
 import { useHasPermission, useProfile } from '../../hooks/profile';
-import { useFormat } from '../../utils';
+import { isolateText, useFormat } from '../../utils';
 import { StudentHero } from '../cases/StudentHero';
 import { formatCategory } from './categories';
 import { HandlingButtons, ReferButton } from './IncidentActions';
@@ -31,7 +31,7 @@ function TextCard({ label, text, tone }: { label: string; text: string; tone?: '
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-      <Text>{text}</Text>
+      <Text>{isolateText(text)}</Text>
     </Card>
   );
 }
