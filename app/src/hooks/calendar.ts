@@ -9,7 +9,7 @@ export type Holiday = Schemas['DateRangeDetail'];
 export type BellSchedule = Schemas['BellScheduleDetail'];
 export type PeriodTimes = Schemas['PeriodTimes'];
 
-const TOPICS = ['calendar', 'timetable', 'sheets', 'dashboard', 'setup'];
+const TOPICS = ['calendar', 'agenda', 'timetable', 'sheets', 'dashboard', 'setup'];
 
 /** The latest year first, each with its terms. Between years, none has `is_current`. */
 export function useAcademicYears() {

@@ -43,3 +43,12 @@ export function useStudentCount() {
     select: (classes) => classes.reduce((total, { student_count }) => total + student_count, 0),
   });
 }
+
+/** The active staff, plus the members of `chosenStaff` who have since been disabled. */
+export function useStaffOptions(chosenStaff: Schemas['StaffName'][]) {
+  const options = useColleagueOptions().data ?? [];
+  const missingOptions = chosenStaff
+    .filter(({ id }) => !options.some(({ value }) => value === id))
+    .map(({ id, full_name }) => ({ value: id, label: full_name }));
+  return [...missingOptions, ...options];
+}

@@ -6,4 +6,6 @@ export const printColors = {
   line: '#9aa0ad',
   fill: '#eef1f4',
   accent: '#0b5d48',
+  /** For ornaments only: too light for text. */
+  gold: '#c9a23f',
 };

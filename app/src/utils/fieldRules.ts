@@ -4,7 +4,7 @@ import { i18n } from '../i18n';
 import { parseNumber } from './text';
 
 const NAME_MAX_LENGTH = 200;
-const NOTE_MAX_LENGTH = 10_000;
+export const NOTE_MAX_LENGTH = 10_000;
 const EMAIL_MAX_LENGTH = 254;
 
 const trimmedText = z.string().trim();

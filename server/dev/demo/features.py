@@ -13,9 +13,11 @@ from dev.demo.exams import seed_exams
 from dev.demo.notifications import seed_notifications
 from dev.demo.plan import seed_plan, seed_self_evaluation
 from dev.demo.school import DemoSchool
+from dev.demo.school_life import seed_school_life
 from dev.demo.sheets import seed_admin_entries
 from dev.demo.students import seed_students
 from dev.demo.teaching import seed_nominations, seed_strategy_logs
+from dev.demo.visits import seed_visits
 
 FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
     seed_account_changes,
@@ -31,4 +33,6 @@ FEATURE_SEEDERS: list[Callable[[Session, DemoSchool], None]] = [
     seed_students,
     seed_exits,
     seed_counselling,
+    seed_visits,
+    seed_school_life,
 ]

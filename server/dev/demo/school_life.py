@@ -97,10 +97,9 @@ def seed_school_life(session: Session, demo: DemoSchool) -> None:
     insert_rows(session, events)
 
     top_students = [roster[0] for roster in demo.rosters[:6]]
-    for day_offset, texts, recipients in [
-        (0, ("التفوق الدراسي", "للحصول على المركز الأول في الفصل الدراسي الأول."), top_students),
-        (-3, ("التميز في الأداء", "لإتقان العمل والأثر الواضح في تحصيل الطلاب."), demo.teachers[:1]),
-        (-5, ("الفوز بمسابقة الخط العربي", ""), demo.rosters[0][1:2]),
-        (-17, ("المشاركة في حملة التشجير", ""), demo.teachers[1:4]),
-    ]:
-        add_recognition(session, demo, day_offset, texts, recipients)
+    ranking_details = "للحصول على المركز الأول في الفصل الدراسي الأول."
+    teaching_details = "لإتقان العمل والأثر الواضح في تحصيل الطلاب."
+    add_recognition(session, demo, 0, ("التفوق الدراسي", ranking_details), top_students)
+    add_recognition(session, demo, -3, ("التميز في الأداء", teaching_details), demo.teachers[:1])
+    add_recognition(session, demo, -5, ("الفوز بمسابقة الخط العربي", ""), demo.rosters[0][1:2])
+    add_recognition(session, demo, -17, ("المشاركة في حملة التشجير", ""), demo.teachers[1:4])

@@ -20,6 +20,7 @@ from dawam.features.nominations.router import router as nominations_router
 from dawam.features.notifications.router import router as notifications_router
 from dawam.features.plan.router import router as plan_router
 from dawam.features.reports.router import router as reports_router
+from dawam.features.school_life.router import router as school_life_router
 from dawam.features.schools.router import router as schools_router
 from dawam.features.self_evaluation.router import router as self_evaluation_router
 from dawam.features.setup.router import router as setup_router
@@ -29,6 +30,7 @@ from dawam.features.strategies.router import router as strategies_router
 from dawam.features.students.router import router as students_router
 from dawam.features.timetable.router import router as timetable_router
 from dawam.features.timetable_editor.router import router as timetable_editor_router
+from dawam.features.visits.router import router as visits_router
 
 ROUTERS = [
     accounts_router,
@@ -51,6 +53,7 @@ ROUTERS = [
     notifications_router,
     plan_router,
     reports_router,
+    school_life_router,
     schools_router,
     self_evaluation_router,
     setup_router,
@@ -60,4 +63,5 @@ ROUTERS = [
     timetable_editor_router,
     students_router,
     timetable_router,
+    visits_router,
 ]

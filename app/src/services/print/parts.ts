@@ -75,16 +75,22 @@ export function renderTable<Row>(columns: Column<Row>[], rows: readonly Row[]): 
   `;
 }
 
-/** One line to sign on for each title, with the signer's name under it where known. */
-export function renderSignatures(signers: { title: string; name?: string }[]): Html {
-  const blocks = signers.map(
-    ({ title, name }) => html`
-      <div class="signature">
-        <b>${title}</b>
-        <div class="signature-line"></div>
-        <bdi>${name}</bdi>
-      </div>
-    `,
-  );
-  return html`<div class="signatures">${blocks}</div>`;
+interface Signer {
+  title: string;
+  name?: string;
+}
+
+/** A line to sign on, with the signer's name under it where known. */
+export function renderSignature({ title, name }: Signer): Html {
+  return html`
+    <div class="signature">
+      <b>${title}</b>
+      <div class="signature-line"></div>
+      <bdi>${name}</bdi>
+    </div>
+  `;
+}
+
+export function renderSignatures(signers: Signer[]): Html {
+  return html`<div class="signatures">${signers.map(renderSignature)}</div>`;
 }

@@ -7,8 +7,10 @@ from tests.support.school import PROFILES, list_other_profiles
 
 WRITERS = ("principal", "deputy", "staff_affairs_deputy", "student_affairs_deputy", "activities")
 COUNT_ROWS = """
-    SELECT (SELECT count(*) FROM activity), (SELECT count(*) FROM calendar_event),
-        (SELECT count(*) FROM recognition), (SELECT count(*) FROM recognition_recipient)
+    SELECT (SELECT count(*) FROM activity) AS activities,
+        (SELECT count(*) FROM calendar_event) AS events,
+        (SELECT count(*) FROM recognition) AS recognitions,
+        (SELECT count(*) FROM recognition_recipient) AS recipients
 """
 
 

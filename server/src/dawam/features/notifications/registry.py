@@ -6,7 +6,9 @@ from dawam.features.covers.notifications import COVER_NOTIFICATIONS
 from dawam.features.exits.notifications import EXIT_NOTIFICATIONS
 from dawam.features.nominations.notifications import NOMINATION_NOTIFICATIONS
 from dawam.features.notifications.kinds import NotificationKind
+from dawam.features.school_life.notifications import SCHOOL_LIFE_NOTIFICATIONS
 from dawam.features.timetable.notifications import TIMETABLE_NOTIFICATIONS
+from dawam.features.visits.notifications import VISIT_NOTIFICATIONS
 
 NOTIFICATION_KINDS: list[NotificationKind] = [
     *ACCOUNT_NOTIFICATIONS,
@@ -14,5 +16,7 @@ NOTIFICATION_KINDS: list[NotificationKind] = [
     *COVER_NOTIFICATIONS,
     *EXIT_NOTIFICATIONS,
     *NOMINATION_NOTIFICATIONS,
+    *SCHOOL_LIFE_NOTIFICATIONS,
     *TIMETABLE_NOTIFICATIONS,
+    *VISIT_NOTIFICATIONS,
 ]

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../overlays/ConfirmProvider';
+import { useToast } from '../overlays/ToastProvider';
+import { useIsOnline } from '../platformContext';
+import { Button } from './Button';
+
+interface DeleteButtonProps {
+  /** The confirmation's question, such as "Delete this visit?". */
+  title: string;
+  onDelete: () => Promise<unknown>;
+}
+
+/** Deletes a detail screen's record after a confirmation, and goes back. */
+export function DeleteButton({ title, onDelete }: DeleteButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const label = t('common.actions.delete');
+
+  async function confirmDeletion() {
+    const message = t('common.form.deleteMessage');
+    if (!(await confirm({ title, message, confirmLabel: label, isDestructive: true }))) return;
+    setIsDeleting(true);
+    try {
+      await onDelete();
+      toast.showSuccess(t('common.form.deleted'));
+      navigation.goBack();
+    } catch (error) {
+      toast.showError(error);
+      setIsDeleting(false);
+    }
+  }
+
+  return (
+    <Button
+      variant="danger"
+      icon={Trash}
+      label={label}
+      isLoading={isDeleting}
+      disabled={!useIsOnline()}
+      onPress={confirmDeletion}
+      className="mt-3"
+    />
+  );
+}
