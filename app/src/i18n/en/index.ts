@@ -1,5 +1,6 @@
 export { academicCalendar } from './academicCalendar';
 export { accounts } from './accounts';
+export { activities } from './activities';
 export { answerSheet } from './answerSheet';
 export { attendance } from './attendance';
 export { audit } from './audit';

@@ -20,7 +20,7 @@ import {
 } from '../../hooks/schoolLife';
 import { createId } from '../../services/api/createId';
 import { fieldRules } from '../../utils';
-import { DATE_ORDER_ISSUE, hasOrderedDates } from '../academicCalendar/years';
+import { endsBeforeStartIssue, hasOrderedDates } from '../academicCalendar/years';
 
 const KINDS = ['meeting', 'exam', 'occasion', 'deadline'] as const;
 
@@ -33,12 +33,11 @@ const schema = z
     start_time: fieldRules.optionalSelection,
     details: fieldRules.optionalNote,
   })
-  .refine(hasOrderedDates, DATE_ORDER_ISSUE)
+  .refine(hasOrderedDates, endsBeforeStartIssue)
   .transform((event) => ({ ...event, ends_on: event.ends_on ?? event.starts_on }));
 
 export type CalendarEventFormParams =
-  | { event: CalendarEvent; date?: undefined }
-  | { event?: undefined; date: string };
+  { event: CalendarEvent; date?: undefined } | { event?: undefined; date: string };
 
 export function CalendarEventFormScreen({ route }: StaticScreenProps<CalendarEventFormParams>) {
   const { t } = useTranslation();

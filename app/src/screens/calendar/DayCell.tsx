@@ -49,7 +49,12 @@ export function DayCell({ date, entries, isSelected, isToday, onSelect }: DayCel
       >
         {format.formatDayNumber(date)}
       </Text>
-      <Text variant="micro" weight="regular" tone={isSelected ? 'inverse' : 'muted'} className="-mt-1">
+      <Text
+        variant="micro"
+        weight="regular"
+        tone={isSelected ? 'inverse' : 'muted'}
+        className="-mt-1"
+      >
         {formatOtherDate(date).split(' ')[0]}
       </Text>
       <View className="h-1.5 flex-row gap-0.5">

@@ -65,7 +65,14 @@ export function MonthCard({ month, entries, selectedDate, onSelect, ...props }: 
       <MonthHeader month={month} {...props} />
       <View aria-hidden className="flex-row">
         {weeks[0]?.map((date) => (
-          <Text key={date} variant="micro" tone="muted" align="center" numberOfLines={1} className="flex-1">
+          <Text
+            key={date}
+            variant="micro"
+            tone="muted"
+            align="center"
+            numberOfLines={1}
+            className="flex-1"
+          >
             {formatWeekday(getWeekday(date), { short: true })}
           </Text>
         ))}

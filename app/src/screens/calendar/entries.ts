@@ -33,9 +33,17 @@ const createRange = ({ id, date }: { id: string; date: string }) => ({
 /** Returns everything on the agenda, by first date. */
 export function listEntries(agenda: Schemas['Agenda']): AgendaEntry[] {
   const entries: AgendaEntry[] = [
-    ...agenda.holidays.map((holiday) => ({ ...pickRange(holiday), type: 'holiday' as const, holiday })),
+    ...agenda.holidays.map((holiday) => ({
+      ...pickRange(holiday),
+      type: 'holiday' as const,
+      holiday,
+    })),
     ...agenda.events.map((event) => ({ ...pickRange(event), type: 'event' as const, event })),
-    ...agenda.activities.map((activity) => ({ ...createRange(activity), type: 'activity' as const, activity })),
+    ...agenda.activities.map((activity) => ({
+      ...createRange(activity),
+      type: 'activity' as const,
+      activity,
+    })),
     ...agenda.visits.map((visit) => ({ ...createRange(visit), type: 'visit' as const, visit })),
   ];
   return entries.sort((first, second) => first.starts_on.localeCompare(second.starts_on));

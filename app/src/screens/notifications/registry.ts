@@ -5,7 +5,9 @@ import { coverNotificationKinds } from '../covers/notificationKinds';
 import { exitNotificationKinds } from '../exits/notificationKinds';
 import { incidentNotificationKinds } from '../incidents/notificationKinds';
 import { nominationNotificationKinds } from '../nominations/notificationKinds';
+import { recognitionNotificationKinds } from '../recognition/notificationKinds';
 import { timetableNotificationKinds } from '../timetable/notificationKinds';
+import { visitNotificationKinds } from '../visits/notificationKinds';
 import { accountNotificationKinds } from './accountKinds';
 import type { NotificationKind } from './notificationKind';
 
@@ -18,7 +20,9 @@ const KINDS: Record<KindName, NotificationKind> = {
   ...exitNotificationKinds,
   ...incidentNotificationKinds,
   ...nominationNotificationKinds,
+  ...recognitionNotificationKinds,
   ...timetableNotificationKinds,
+  ...visitNotificationKinds,
 };
 
 /** For a kind that a newer server added. */

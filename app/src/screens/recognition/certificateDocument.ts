@@ -1,5 +1,11 @@
 import type { Recognition } from '../../hooks/schoolLife';
-import { html, Html, renderSignature, type PrintContext, type PrintDocument } from '../../services/print';
+import {
+  html,
+  Html,
+  renderSignature,
+  type PrintContext,
+  type PrintDocument,
+} from '../../services/print';
 import { printColors } from '../../theme/printColors';
 import { drawFrame, drawSeal, FRAME_HEIGHT, FRAME_WIDTH } from './certificateArtwork';
 

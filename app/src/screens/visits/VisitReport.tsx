@@ -3,15 +3,7 @@ import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  Card,
-  Icon,
-  ListCard,
-  ProgressBar,
-  ScrollBody,
-  Text,
-} from '../../components';
+import { Button, Card, Icon, ListCard, ProgressBar, ScrollBody, Text } from '../../components';
 import { useProfile } from '../../hooks/profile';
 import { useVisitDraft } from '../../hooks/visitDrafts';
 import type { Visit } from '../../hooks/visits';

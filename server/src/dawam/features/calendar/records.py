@@ -20,6 +20,4 @@ async def upsert_records(context: Context, records: Sequence[SchoolRecord]) -> N
 
 
 async def publish_calendar_change(context: Context) -> None:
-    await publish_topics(
-        context, "calendar", "agenda", "timetable", "sheets", "dashboard", "setup"
-    )
+    await publish_topics(context, "calendar", "agenda", "timetable", "sheets", "dashboard", "setup")
