@@ -89,7 +89,12 @@ export function GradeGrid({ course, grid, onRefresh }: GradeGridProps) {
         />
       )}
       {entryStart && (
-        <ScoreEntrySheet {...entryStart} rows={rows} onClose={() => setEntryStart(undefined)} />
+        <ScoreEntrySheet
+          key={entryStart.studentId}
+          {...entryStart}
+          rows={rows}
+          onClose={() => setEntryStart(undefined)}
+        />
       )}
     </View>
   );

@@ -2,7 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline, useToast } from '../../components';
-import { useScoreEdits, useSendScoreEdits } from '../../hooks/scoreEdits';
+import { useSendScoreEdits } from '../../hooks/scoreEdits';
+import { useScoreEditStore, type ScoreEdit } from '../../store/scoreEdits';
+
+const countFailures = (edits: ScoreEdit[]) => edits.filter(({ failure }) => failure).length;
 
 /** Sends unconfirmed scores at launch and on reconnection, and reports a failure on any screen. */
 export function ScoreSyncTask() {
@@ -10,15 +13,20 @@ export function ScoreSyncTask() {
   const toast = useToast();
   const isOnline = useIsOnline();
   const sendEdits = useSendScoreEdits();
-  const hasFailure = useScoreEdits().some(({ failure }) => failure);
 
   useEffect(() => {
     if (isOnline) sendEdits();
   }, [isOnline, sendEdits]);
 
-  useEffect(() => {
-    if (hasFailure) toast.showError(t('grades.sync.notice'));
-  }, [hasFailure, t, toast]);
+  useEffect(
+    () =>
+      useScoreEditStore.subscribe(({ edits }, previousState) => {
+        if (countFailures(edits) > countFailures(previousState.edits)) {
+          toast.showError(t('grades.sync.notice'));
+        }
+      }),
+    [t, toast],
+  );
 
   return null;
 }

@@ -56,7 +56,7 @@ async def publish_change(context: Context, staff_ids: Sequence[UUID]) -> None:
     """Tell connected apps, and the worker, since the database may have queued mail."""
     schedule_worker_signal()
     await publish_topics(context, "staff", "audit", permission=Permission.READ_STAFF)
-    await publish_topics(context, "me", staff_ids=staff_ids)
+    await publish_topics(context, "me", "grades", staff_ids=staff_ids)
 
 
 async def reset_passwords(context: Context, staff_ids: Sequence[UUID]) -> list[IssuedCode]:

@@ -47,7 +47,7 @@ async def withdraw_students(context: Context, student_ids: Iterable[UUID], from_
     await run_sql(
         context.session, END_ENROLMENTS, student_ids=list(student_ids), from_date=from_date
     )
-    await publish_topics(context, "students", "classes", "sheets")
+    await publish_topics(context, "students", "classes", "sheets", "grades")
 
 
 async def enrol_students(

@@ -101,7 +101,9 @@ async def write_lessons(
         removed=to_json(removed_rows).decode(),
         added=to_json(added_rows).decode(),
     )
-    await publish_topics(context, "timetable", "sheets", "me", "dashboard", "classes", "setup")
+    await publish_topics(
+        context, "timetable", "sheets", "me", "dashboard", "classes", "setup", "grades"
+    )
     teacher_ids = {item.lesson.teacher_id for item in removed} | {
         item.lesson.teacher_id for item in added
     }
