@@ -1,6 +1,7 @@
 """Assessments, homework and scores."""
 
 from datetime import timedelta
+from decimal import Decimal
 
 from sqlalchemy import text
 from sqlmodel import Session
@@ -58,7 +59,7 @@ def seed_grades(session: Session, demo: DemoSchool) -> None:
                 teacher_id=teacher_id,
                 kind=kind,
                 title=title,
-                max_score=max_score,
+                max_score=Decimal(max_score) if max_score else None,
                 date=day,
                 due_on=day + HOMEWORK_DURATION if kind is AssessmentKind.HOMEWORK else None,
                 created_at=demo.now,
