@@ -98,6 +98,7 @@ test('a teacher requests an exit, a deputy approves and records it by name, and 
   const { full_name } = await openStudentActions(phone, 4);
   await phone.getButton('طلب استئذان').click();
   await phone.page.getByRole('radio', { name: 'وعكة صحية' }).click();
+  await phone.page.getByRole('radio', { name: 'والده', exact: true }).click();
   await phone.getButton('إرسال الطلب').click();
 
   await deputy.launch('studentAffairsDeputy');

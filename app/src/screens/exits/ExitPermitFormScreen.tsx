@@ -25,13 +25,16 @@ import { studentRules } from '../students/studentRules';
 
 const DEFAULT_DURATION_MS = 2 * 60 * 60_000;
 const REASONS = ['unwell', 'appointment', 'family'] as const;
-const COLLECTORS = ['father', 'mother', 'brother', 'driver'] as const;
+const COLLECTORS = ['father', 'mother', 'brother'] as const;
 
 const schema = z
   .object({
     student_id: studentRules.student,
     reason: fieldRules.name,
-    collector: fieldRules.optionalName.transform((text) => text || null),
+    // Required, so that a skipped field never tells the gate that the student may leave alone.
+    collector: fieldRules.name.transform((text) =>
+      text === i18n.t('exits.leavesAlone') ? null : text,
+    ),
     date: fieldRules.selection,
     from_time: fieldRules.selection,
     until_time: fieldRules.selection,
@@ -92,17 +95,11 @@ export function ExitPermitFormScreen({
         'reason',
         REASONS.map((key) => t(`exits.reasons.${key}`)),
       )}
-      <TextField
-        control={control}
-        name="collector"
-        label={t('exits.collector')}
-        hint={t('exits.collectorHint')}
-        isOptional
-      />
-      {renderSuggestions(
-        'collector',
-        COLLECTORS.map((key) => t(`exits.collectors.${key}`)),
-      )}
+      <TextField control={control} name="collector" label={t('exits.collector')} />
+      {renderSuggestions('collector', [
+        ...COLLECTORS.map((key) => t(`exits.collectors.${key}`)),
+        t('exits.leavesAlone'),
+      ])}
       {mode === 'issue' && (
         <DateField control={control} name="date" label={t('common.labels.date')} minimum={today} />
       )}

@@ -5,6 +5,7 @@ import Toilet from 'lucide-react-native/icons/toilet';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Banner,
@@ -69,7 +70,16 @@ export function PassActions({ sheet, entry, pass, onClose }: PassActionsProps) {
 
   return (
     <>
-      <SectionHeader title={t('passes.title')} trailing={pass && <PassTimer pass={pass} />} />
+      <SectionHeader
+        title={t('passes.title')}
+        trailing={
+          pass && (
+            <View>
+              <PassTimer pass={pass} />
+            </View>
+          )
+        }
+      />
       {!isOnline && <Banner tone="warning" icon={CloudOff} message={t('passes.offline')} />}
       {isOnline && error && <Banner tone="danger" message={translateError(error)} />}
       {pass ? (
