@@ -21,11 +21,13 @@ export async function convertToGray(image: Sharp): Promise<GrayImage> {
   return { width: info.width, height: info.height, pixels: data };
 }
 
-/** Calls `use` with a new directory, and removes the directory afterwards. */
-export async function withTemporaryDirectory<Result>(use: (directory: string) => Promise<Result>) {
+/** Calls `callback` with a new directory, and removes the directory afterwards. */
+export async function withTemporaryDirectory<Result>(
+  callback: (directory: string) => Promise<Result>,
+) {
   const directory = await mkdtemp(path.join(tmpdir(), 'dawam-omr-'));
   try {
-    return await use(directory);
+    return await callback(directory);
   } finally {
     await rm(directory, { recursive: true });
   }

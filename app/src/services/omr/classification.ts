@@ -36,7 +36,7 @@ const STRICT_CERTAIN_FILL = 0.45;
 const MAX_UNCERTAIN_SHARE = 0.15;
 const MIN_STROKE_EXCESS = 0.16;
 // The second darkest bubble's fill as a share of the darkest one's.
-const CONTESTED_RATIO = 0.48;
+const CONTESTED_RATIO = 0.42;
 const DOUBLE_RATIO = 0.55;
 const EQUAL_RATIO = 0.72;
 
@@ -109,7 +109,8 @@ function listOptions(marks: Mark[]): number[] {
 
 function decideRow(marks: Mark[], { marked, clear }: Thresholds): RowDecision {
   const [first, ...others] = marks as [Mark, ...Mark[]];
-  if (first.fill < marked && !first.isStroke) {
+  const markedFill = first.isOnShadowEdge ? 0.6 * marked : marked;
+  if (first.fill < markedFill && !first.isStroke) {
     return { answer: null, reason: 'blank', optionIndexes: [] };
   }
 

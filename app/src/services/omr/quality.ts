@@ -10,6 +10,8 @@ const DIM_LUMINANCE = 40;
 /** Under this, JPEG's quantisation can erase a light mark. */
 const MIN_READABLE_LUMINANCE = 12;
 const SHARP_MARKER_SCORE = 0.55;
+/** In pixels. A smaller marker belongs to a page that is too far from the camera. */
+const MIN_NEAR_MARKER_RADIUS = 8;
 const BLURRED_MARKER_SCORE = 0.3;
 const MIN_OUTLINE_CONTRAST = 0.025;
 const LUMINANCE_SAMPLE_COUNT = 500;
@@ -26,9 +28,12 @@ export function isTooDark({ pixels }: GrayImage): boolean {
 /** Returns the likeliest reason why `markers` did not lead to a page. */
 export function explainMissingSheet(image: GrayImage, markers: Marker[]): RejectionCode {
   if (isTooDark(image)) return 'too_dark';
-  const countMarkers = (minimum: number) => markers.filter(({ score }) => score >= minimum).length;
-  if (countMarkers(SHARP_MARKER_SCORE) >= 1) return 'cropped';
-  return countMarkers(BLURRED_MARKER_SCORE) >= 3 ? 'too_blurred' : 'no_sheet';
+  const isDistinct = ({ score, radius }: Marker) =>
+    score >= SHARP_MARKER_SCORE && radius >= MIN_NEAR_MARKER_RADIUS;
+  if (markers.some(isDistinct)) return 'cropped';
+  return markers.filter(({ score }) => score >= BLURRED_MARKER_SCORE).length >= 3
+    ? 'too_blurred'
+    : 'no_sheet';
 }
 
 /** Measures the corner markers and the paper around them. Haze and a pale print lower the ink. */
