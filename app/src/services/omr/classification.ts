@@ -1,7 +1,8 @@
 // Turns bubble measurements into answers. A doubtful row is flagged, never silently decided.
 import type { BubbleMeasurement } from './bubbles';
-import { clamp, getMean, getMedian, getQuantile, selectHighest } from './statistics';
+import { clamp, getMean, getQuantile, selectHighest } from './statistics';
 import type { FlagReason } from './types';
+import { getEmptyBubble, isBlockAligned, isRowVisible, selectEmptiest } from './visibility';
 
 export interface RowDecision {
   answer: number | null;
@@ -43,29 +44,6 @@ const EQUAL_RATIO = 0.72;
 /** A paler photo is overexposed, and scaling it up would make faint marks look clear. */
 const MIN_INK_DARKNESS = 0.6;
 const MIN_EDGE_SHADE = 0.2;
-const MAX_SURROUND = 0.15;
-/** The share of the typical outline contrast under which glare may be hiding a mark. */
-const MIN_OUTLINE_SHARE = 0.4;
-const OUTLINE_NOISE = 0.02;
-
-function selectEmptiest(row: BubbleMeasurement[]): BubbleMeasurement[] {
-  return selectHighest(row, 2, ({ fill }) => -fill);
-}
-
-/** Returns the typical empty bubble: the median of the two lightest of each row. */
-export function getEmptyBubble(rows: BubbleMeasurement[][]): BubbleMeasurement {
-  const bubbles = rows.flatMap(selectEmptiest);
-  const getTypical = (key: keyof BubbleMeasurement) =>
-    getMedian(bubbles.map((bubble) => bubble[key]));
-  return {
-    fill: getTypical('fill'),
-    stroke: getTypical('stroke'),
-    outline: getTypical('outline'),
-    surround: getTypical('surround'),
-    crossing: getTypical('crossing'),
-    shade: getTypical('shade'),
-  };
-}
 
 /** Returns the row's marks, darkest first. */
 function rankMarks(row: BubbleMeasurement[], empty: BubbleMeasurement, ink: number): Mark[] {
@@ -85,8 +63,8 @@ function rankMarks(row: BubbleMeasurement[], empty: BubbleMeasurement, ink: numb
       isStroke: fill > MIN_FILL && strokeExcess / range > MIN_STROKE_EXCESS,
       mayBeShadow:
         darkness < 0.55 * bubble.shade ||
-        bubble.crossing - empty.crossing > 0.5 * darkness ||
-        bubble.surround - empty.surround > 0.4 * darkness,
+        bubble.crossing - empty.crossing > 0.33 * darkness ||
+        bubble.surround - empty.surround > 0.22 * darkness,
     };
   });
   return selectHighest(marks, marks.length, ({ fill }) => fill);
@@ -136,24 +114,19 @@ function decideRow(marks: Mark[], { marked, clear }: Thresholds): RowDecision {
   };
 }
 
-/** Returns false when glare, an object, a scribble or misalignment affects the row. */
-function isRowVisible(row: BubbleMeasurement[], empty: BubbleMeasurement): boolean {
-  const minimumContrast = MIN_OUTLINE_SHARE * (empty.outline - empty.surround) - OUTLINE_NOISE;
-  return row.every(
-    ({ fill, outline, surround }) =>
-      outline - surround >= minimumContrast &&
-      surround - empty.surround <= Math.max(MAX_SURROUND, 0.3 * fill),
-  );
-}
-
 /** `inkDarkness` is the darkness of solid print in this photo. */
-export function classifyRows(rows: BubbleMeasurement[][], inkDarkness: number): RowDecision[] {
+export function classifyRows(blocks: BubbleMeasurement[][][], inkDarkness: number): RowDecision[] {
+  const rows = blocks.flat();
   const empty = getEmptyBubble(rows);
+  const alignedRows = new Set(blocks.filter((block) => isBlockAligned(block, empty)).flat());
   const rankedRows = rows.map((row) => rankMarks(row, empty, inkDarkness));
   const thresholds = getThresholds(rankedRows.map((marks) => marks[0]!.fill));
   const decisions = rankedRows.map((marks, index): RowDecision => {
     const decision = decideRow(marks, thresholds);
-    return isRowVisible(rows[index]!, empty) ? decision : { ...decision, reason: 'uncertain' };
+    const row = rows[index]!;
+    return alignedRows.has(row) && isRowVisible(row, empty)
+      ? decision
+      : { ...decision, reason: 'uncertain' };
   });
 
   // Many doubtful rows mean faint marks or a poor photo, where a trace may be an answer.

@@ -1,5 +1,5 @@
 import { measureBlock, type BubbleMeasurement } from './bubbles';
-import { classifyRows, getEmptyBubble } from './classification';
+import { classifyRows } from './classification';
 import { readSheetCode } from './codeReading';
 import type { Projection } from './geometry';
 import { getQuestionBlocks, PAGE } from './layout';
@@ -9,6 +9,7 @@ import { listPoses } from './poses';
 import { explainMissingSheet, isResolved, isTooDark, measureExposure } from './quality';
 import { registerPage } from './registration';
 import type { ExamIdentity, GrayImage, SheetCode, SheetRejection, SheetResult } from './types';
+import { getEmptyBubble } from './visibility';
 
 /** Awaited between steps, so that the caller can let the screen update. */
 export type YieldControl = () => Promise<void>;
@@ -55,16 +56,16 @@ export async function readAnswerSheet(
   const { inkDarkness, isUnderexposed } = measureExposure(image, project);
   if (isUnderexposed) return { rejection: 'too_dark' };
 
-  const rows: BubbleMeasurement[][] = [];
+  const blocks: BubbleMeasurement[][][] = [];
   for (const [index, block] of getQuestionBlocks(code).entries()) {
     if (index % BLOCKS_PER_STEP === 0) await yieldControl?.();
-    rows.push(...measureBlock(image, project, block));
+    blocks.push(measureBlock(image, project, block));
   }
-  if (!isResolved(getEmptyBubble(rows), inkDarkness)) {
+  if (!isResolved(getEmptyBubble(blocks.flat()), inkDarkness)) {
     return { rejection: isTooDark(image) ? 'too_dark' : 'too_blurred' };
   }
 
-  const decisions = classifyRows(rows, inkDarkness);
+  const decisions = classifyRows(blocks, inkDarkness);
   const { width, height } = PAGE;
   return {
     rejection: null,
