@@ -20,6 +20,7 @@ export function NotePhoto(imageProps: Pick<ImageProps, 'source' | 'onError'>) {
       onPress={() => setIsExpanded(!isExpanded)}
     >
       <View
+        aria-hidden
         className="overflow-hidden rounded-control bg-inset"
         style={{ aspectRatio: isExpanded ? aspectRatio : PREVIEW_ASPECT_RATIO }}
       >
