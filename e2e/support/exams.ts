@@ -15,7 +15,11 @@ export function fetchExam(phone: Phone, examId: string): Promise<Exam> {
 }
 
 export async function findExam(phone: Phone, title = DEMO_EXAM_TITLE): Promise<Exam> {
-  const page = await phone.backend.request<Schemas['Page_ExamSummary_']>('teacher', 'GET', '/exams');
+  const page = await phone.backend.request<Schemas['Page_ExamSummary_']>(
+    'teacher',
+    'GET',
+    '/exams',
+  );
   return fetchExam(phone, page.items.find((exam) => exam.title === title)!.id);
 }
 

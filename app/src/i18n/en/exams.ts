@@ -48,7 +48,6 @@ export const exams = {
     maxScore: 'Maximum score',
     maxScoreHint: 'Leave empty for one point per question.',
     kind: 'Type',
-    kinds: { quiz: 'Quiz', exam: 'Exam' },
     mode: 'Question paper',
     modes: { questions: 'Write questions', keyOnly: 'Answer key only' },
     keyOnlyHint: 'For a paper written elsewhere. Only the answer sheets are printed.',

@@ -8,6 +8,7 @@ import { Avatar, ListCard, ListRow, useIsOnline } from '../../components';
 import type { Course } from '../../hooks/grades';
 import { useSaveScores } from '../../hooks/scoreEdits';
 import { fillBlanks, type Assessment, type GridRow } from '../../services/grades/grid';
+import { AssessmentExamRow } from '../exams/AssessmentExamRow';
 import { useCopyTargets } from './useCopyTargets';
 
 interface AssessmentActionsProps {
@@ -43,6 +44,7 @@ export function AssessmentActions(props: AssessmentActionsProps) {
           onPress={isHomework ? closeAndRun(() => saveScores(assessment.id, blanksAsDone)) : onFill}
         />
       )}
+      {!isHomework && <AssessmentExamRow assessment={assessment} onClose={onClose} />}
       {copyTargets.length > 0 && (
         <ListRow
           leading={<Avatar icon={Copy} />}

@@ -37,7 +37,7 @@ export function AssessmentFields({ control }: { control: ExamControl }) {
         control={control}
         name="kind"
         label={t('exams.editor.kind')}
-        options={EXAM_KINDS.map((value) => ({ value, label: t(`exams.editor.kinds.${value}`) }))}
+        options={EXAM_KINDS.map((value) => ({ value, label: t(`grades.kinds.${value}`) }))}
       />
       <DateField control={control} name="date" label={t('common.labels.date')} />
       <NumberField

@@ -18,8 +18,10 @@ function useEffectConfirmation() {
   const confirm = useConfirm();
 
   return async ({ code, details }: ApiError) => {
-    const describeCount = (key: 'regradeChanged' | 'regradeEdited' | 'resetResults', name: string) =>
-      Boolean(details[name]) && t(`exams.editor.${key}`, { total: Number(details[name]) });
+    const describeCount = (
+      key: 'regradeChanged' | 'regradeEdited' | 'resetResults',
+      name: string,
+    ) => Boolean(details[name]) && t(`exams.editor.${key}`, { total: Number(details[name]) });
 
     if (code === 'regrade_unconfirmed') {
       const isConfirmed = await confirm({

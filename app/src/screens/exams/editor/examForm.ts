@@ -6,6 +6,7 @@ import { createId } from '../../../services/api/createId';
 import type { Exam } from '../../../services/exams/scoring';
 import { MAX_QUESTION_COUNT, OPTION_COUNT } from '../../../services/omr';
 import { fieldRules } from '../../../utils';
+import { createPointsRule, MAX_POINTS } from '../../grades/scores';
 
 export const EXAM_MODES = ['questions', 'keyOnly'] as const;
 export const EXAM_KINDS = ['quiz', 'exam'] as const;
@@ -44,7 +45,7 @@ function createSchema<Mode extends ExamFormValues['mode']>(mode: Mode) {
     title: fieldRules.name,
     kind: z.enum(EXAM_KINDS),
     date: fieldRules.selection,
-    maxScore: fieldRules.optionalNumber(z.number().positive().max(1000).multipleOf(0.01)),
+    maxScore: fieldRules.optionalNumber(createPointsRule(MAX_POINTS).gt(0)),
     mode: z.literal(mode),
     questions: z.array(question).min(1).max(MAX_QUESTION_COUNT),
   });

@@ -8,7 +8,9 @@ import { useUploadStore } from '../../../store/uploads';
 import { ExamReviewScreen } from './ExamReviewScreen';
 
 const RESULT_PATH = '/exams/{exam_id}/results/{student_id}';
-const UNCERTAIN_SCAN = buildScan({ flags: [{ index: 1, reason: 'uncertain', optionIndexes: [1] }] });
+const UNCERTAIN_SCAN = buildScan({
+  flags: [{ index: 1, reason: 'uncertain', optionIndexes: [1] }],
+});
 
 const tapBubble = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
 const pressSave = () => userEvent.press(screen.getByRole('button', { name: 'Save and scan next' }));

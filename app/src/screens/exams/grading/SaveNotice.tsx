@@ -9,6 +9,7 @@ export function SaveNotice({ error }: { error?: unknown }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
-  if (!isOnline) return <Banner tone="warning" icon={CloudOff} message={t('common.form.offline')} />;
+  if (!isOnline)
+    return <Banner tone="warning" icon={CloudOff} message={t('common.form.offline')} />;
   return error ? <Banner tone="danger" message={translateError(error)} /> : null;
 }
