@@ -128,6 +128,7 @@ export const exams = {
     chooseStudent: 'اختر الطالب',
     unnamedSheet: 'لا تحمل الورقة اسم طالب من الفصل',
     score: 'الدرجة {{score}} من {{total}}',
+    outOf: 'من {{total}}',
     answers: 'الإجابات',
     viewPhoto: 'عرض الصورة',
     photo: 'صورة الورقة',

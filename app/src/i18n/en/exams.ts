@@ -126,6 +126,7 @@ export const exams = {
     chooseStudent: 'Choose the student',
     unnamedSheet: 'This sheet names no student of the class',
     score: 'Score {{score}} of {{total}}',
+    outOf: '/ {{total}}',
     answers: 'Answers',
     viewPhoto: 'View photo',
     photo: 'Photo of the sheet',

@@ -19,7 +19,7 @@ export function BubbleRow({ getAppearance, trailing, ...bubbleProps }: BubbleRow
   const number = bubbleProps.questionIndex + 1;
 
   return (
-    <View className="flex-row flex-wrap items-center py-0.5">
+    <View className="flex-row flex-wrap items-center">
       <Text tone="muted" className="min-w-7">
         {number}
       </Text>

@@ -1,6 +1,6 @@
-import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,8 +16,11 @@ import { SaveNotice } from './SaveNotice';
 
 const A4_ASPECT_RATIO = 210 / 297;
 
-function SheetGuide() {
+/** Mounted only while the camera runs, so `onUnmount` reports that it stopped. */
+function SheetGuide({ onUnmount }: { onUnmount: () => void }) {
   const { t } = useTranslation();
+
+  useEffect(() => onUnmount, [onUnmount]);
 
   return (
     <View className="flex-1 items-center gap-2 pb-3">
@@ -58,9 +61,7 @@ function ExamScanner({ exam }: { exam: Exam }) {
   const [isReady, setIsReady] = useState(false);
   const { scanSheet, step, rejection } = useSheetScanner(exam);
   const markReady = useCallback(() => setIsReady(true), []);
-
-  // The camera stops behind the review, and reports again when it has restarted.
-  useFocusEffect(useCallback(() => () => setIsReady(false), []));
+  const markStopped = useCallback(() => setIsReady(false), []);
 
   function captureSheet() {
     if (!cameraRef.current) return;
@@ -114,7 +115,7 @@ function ExamScanner({ exam }: { exam: Exam }) {
         </>
       }
     >
-      <SheetGuide />
+      <SheetGuide onUnmount={markStopped} />
     </CameraScreen>
   );
 }

@@ -37,7 +37,7 @@ export function ScoreCard({ exam, answers, title, subtitle, onPress }: ScoreCard
           {score}
         </Text>
         <Text variant="heading" tone="muted">
-          / {total}
+          {t('exams.review.outOf', { total })}
         </Text>
       </View>
     </Card>

@@ -36,7 +36,8 @@ export function SheetPhoto({ photo, onClose }: { photo: PhotoSource; onClose: ()
           <Animated.View style={[{ flex: 1 }, zoomStyle]}>
             <Image
               {...photo}
-              alt={t('exams.review.photo')}
+              accessible
+              accessibilityLabel={t('exams.review.photo')}
               contentFit="contain"
               // Every scan is written to the same file.
               cachePolicy="none"
