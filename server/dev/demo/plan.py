@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
+from typing import Any
 
 from sqlmodel import Session, col, select
 
@@ -88,7 +89,11 @@ def add_goal(
 def seed_plan(session: Session, demo: DemoSchool) -> None:
     for index, (title, specs) in enumerate(GOALS.items()):
         created_at = demo.now - timedelta(days=400 - index)
-        fields = {"school_id": demo.school.id, "title": title, "created_at": created_at}
+        fields: dict[str, Any] = {
+            "school_id": demo.school.id,
+            "title": title,
+            "created_at": created_at,
+        }
         previous_goal = PlanGoal(academic_year_id=demo.previous_year.id, **fields)
         # The previous year has no sheets, covers or visits to compute from.
         previous_specs = [replace(spec, values=spec.values[:-1]) for spec in specs if spec.values]

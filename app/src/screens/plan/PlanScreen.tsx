@@ -11,20 +11,18 @@ import {
   ListCard,
   ListRow,
   QueryView,
-  Screen,
   ScrollBody,
   SectionHeader,
   useIsOnline,
 } from '../../components';
 import { usePlan, type Plan } from '../../hooks/plan';
 import { useHasPermission } from '../../hooks/profile';
-import { PrintButton } from '../print/PrintButton';
 import { CopyGoalsButton } from './CopyGoalsButton';
 import { GoalCard } from './GoalCard';
 import { buildPlanDocument } from './planDocument';
 import { PlanSummaryCard } from './PlanSummaryCard';
 import { SummarySkeleton } from './SummarySkeleton';
-import { useYearSubtitle, YearButton } from './YearButton';
+import { YearScreen } from './YearScreen';
 
 function PlanContent({ plan, yearId }: { plan: Plan; yearId?: string }) {
   const { t } = useTranslation();
@@ -77,19 +75,17 @@ export function PlanScreen() {
   const plan = query.data;
 
   return (
-    <Screen
+    <YearScreen
       title={t('plan.title')}
-      subtitle={useYearSubtitle(plan?.year)}
-      actions={
-        <>
-          <YearButton yearId={yearId ?? plan?.year.id} onChange={setYearId} />
-          {plan && plan.goals.length > 0 && (
-            <PrintButton
-              title={t('plan.print.title')}
-              buildDocument={(context) => buildPlanDocument(context, plan)}
-            />
-          )}
-        </>
+      year={plan?.year}
+      onYearChange={setYearId}
+      report={
+        plan?.goals.length
+          ? {
+              title: t('plan.print.title'),
+              buildDocument: (context) => buildPlanDocument(context, plan),
+            }
+          : undefined
       }
     >
       <QueryView query={query} skeleton={<SummarySkeleton />}>
@@ -99,6 +95,6 @@ export function PlanScreen() {
           </ScrollBody>
         )}
       </QueryView>
-    </Screen>
+    </YearScreen>
   );
 }

@@ -23,7 +23,8 @@ function createColumns({ t }: PrintContext): Column<Indicator>[] {
       title: t('plan.indicator.title'),
       getCell: ({ name, direction }) =>
         direction === 'lower'
-          ? html`${name} <span class="muted">(${t('plan.directions.lower')})</span>`
+          ? html`${name}
+              <div class="muted" dir="auto">${t('plan.directions.lower')}</div>`
           : name,
     },
     { title: t('plan.indicator.owner'), widthMm: 34, getCell: ({ owner }) => owner?.full_name },

@@ -3,20 +3,11 @@ import ListTree from 'lucide-react-native/icons/list-tree';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ListCard,
-  ListRow,
-  QueryView,
-  Screen,
-  ScrollBody,
-  SectionHeader,
-  Text,
-} from '../../components';
+import { ListCard, ListRow, QueryView, ScrollBody, SectionHeader, Text } from '../../components';
 import { useHasPermission } from '../../hooks/profile';
 import { useSelfEvaluation, type Criterion } from '../../hooks/selfEvaluation';
 import { SummarySkeleton } from '../plan/SummarySkeleton';
-import { useYearSubtitle, YearButton } from '../plan/YearButton';
-import { PrintButton } from '../print/PrintButton';
+import { YearScreen } from '../plan/YearScreen';
 import { DomainCard } from './DomainCard';
 import { RatingChip } from './RatingChips';
 import { RatingSummaryCard } from './RatingSummaryCard';
@@ -65,19 +56,17 @@ export function SelfEvaluationScreen({
     : undefined;
 
   return (
-    <Screen
+    <YearScreen
       title={t('selfEvaluation.title')}
-      subtitle={useYearSubtitle(evaluation?.year)}
-      actions={
-        <>
-          <YearButton yearId={yearId ?? evaluation?.year.id} onChange={setYearId} />
-          {evaluation && evaluation.domains.length > 0 && (
-            <PrintButton
-              title={t('selfEvaluation.print.title')}
-              buildDocument={(context) => buildSelfEvaluationDocument(context, evaluation)}
-            />
-          )}
-        </>
+      year={evaluation?.year}
+      onYearChange={setYearId}
+      report={
+        evaluation?.domains.length
+          ? {
+              title: t('selfEvaluation.print.title'),
+              buildDocument: (context) => buildSelfEvaluationDocument(context, evaluation),
+            }
+          : undefined
       }
     >
       <QueryView
@@ -113,6 +102,6 @@ export function SelfEvaluationScreen({
           </ScrollBody>
         )}
       </QueryView>
-    </Screen>
+    </YearScreen>
   );
 }

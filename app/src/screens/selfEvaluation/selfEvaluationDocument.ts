@@ -122,8 +122,8 @@ export function buildSelfEvaluationDocument(
       <h2>${t('selfEvaluation.domains')}</h2>
       ${renderTable(createDomainColumns(context), domains)}
       ${weakest.length > 0 && [html`<h2>${t('selfEvaluation.weakest')}</h2>`, renderTable(columns, weakest)]}
-      <div class="new-page">${domains.map(renderDomain)}</div>
       ${renderSignatures([{ title: t('selfEvaluation.print.coordinator') }, { title: t('common.roles.principal') }])}
+      <div class="new-page">${domains.map(renderDomain)}</div>
     `,
   };
 }
