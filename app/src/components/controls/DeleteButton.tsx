@@ -11,11 +11,14 @@ import { Button } from './Button';
 interface DeleteButtonProps {
   /** The confirmation's question, such as "Delete this visit?". */
   title: string;
+  message?: string;
   onDelete: () => Promise<unknown>;
+  /** Replaces going back. */
+  onDeleted?: () => void;
 }
 
 /** Deletes a detail screen's record after a confirmation, and goes back. */
-export function DeleteButton({ title, onDelete }: DeleteButtonProps) {
+export function DeleteButton({ title, message, onDelete, onDeleted }: DeleteButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -24,13 +27,14 @@ export function DeleteButton({ title, onDelete }: DeleteButtonProps) {
   const label = t('common.actions.delete');
 
   async function confirmDeletion() {
-    const message = t('common.form.deleteMessage');
-    if (!(await confirm({ title, message, confirmLabel: label, isDestructive: true }))) return;
+    const question = { title, message: message ?? t('common.form.deleteMessage') };
+    if (!(await confirm({ ...question, confirmLabel: label, isDestructive: true }))) return;
     setIsDeleting(true);
     try {
       await onDelete();
       toast.showSuccess(t('common.form.deleted'));
-      navigation.goBack();
+      if (onDeleted) onDeleted();
+      else navigation.goBack();
     } catch (error) {
       toast.showError(error);
       setIsDeleting(false);

@@ -36,7 +36,6 @@ export const plan = {
     title: 'مؤشر الأداء',
     add: 'إضافة مؤشر',
     edit: 'تعديل المؤشر',
-    delete: 'حذف المؤشر',
     name: 'اسم المؤشر',
     namePlaceholder: 'نسبة إتقان مهارات القراءة',
     source: 'مصدر القيم',

@@ -40,7 +40,6 @@ export const selfEvaluation = {
     photo: 'الصورة {{number}}',
     addPhoto: 'إضافة صورة',
     photoHint: 'تُحفظ الصورة فور إضافتها. الحد الأعلى للصور: {{limit}}.',
-    deletePhoto: 'حذف الصورة',
     deletePhotoTitle: 'حذف هذه الصورة؟',
   },
   framework: {

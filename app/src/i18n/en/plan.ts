@@ -37,7 +37,6 @@ export const plan = {
     title: 'Indicator',
     add: 'Add an indicator',
     edit: 'Edit indicator',
-    delete: 'Delete indicator',
     name: 'Indicator name',
     namePlaceholder: 'Students who master reading',
     source: 'Source of values',

@@ -40,7 +40,6 @@ export const selfEvaluation = {
     photo: 'Photo {{number}}',
     addPhoto: 'Add a photo',
     photoHint: 'A photo is saved as soon as you add it. Up to {{limit}} photos.',
-    deletePhoto: 'Delete photo',
     deletePhotoTitle: 'Delete this photo?',
   },
   framework: {

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  DeleteButton,
   DetailRow,
   IconButton,
   ListCard,
@@ -17,7 +18,6 @@ import {
 } from '../../components';
 import { useDeleteIndicator, useIndicator } from '../../hooks/plan';
 import { useHasPermission } from '../../hooks/profile';
-import { DeleteButton } from './DeleteButton';
 import { IndicatorSummaryCard } from './IndicatorSummaryCard';
 import { IndicatorValues } from './IndicatorValues';
 import { SummarySkeleton } from './SummarySkeleton';
@@ -32,11 +32,6 @@ export function IndicatorScreen({ route }: StaticScreenProps<{ indicatorId: stri
   const deletion = useDeleteIndicator(indicatorId);
   const indicator = query.data;
   const canEnterValues = canManage && indicator?.source === 'manual';
-
-  async function deleteIndicator() {
-    await deletion.mutateAsync();
-    navigation.goBack();
-  }
 
   return (
     <Screen
@@ -89,10 +84,9 @@ export function IndicatorScreen({ route }: StaticScreenProps<{ indicatorId: stri
             <IndicatorValues indicator={data} isEditable={canEnterValues && isOnline} />
             {canManage && (
               <DeleteButton
-                label={t('plan.indicator.delete')}
-                question={t('plan.indicator.deleteTitle')}
+                title={t('plan.indicator.deleteTitle')}
                 message={t('plan.indicator.deleteMessage')}
-                onDelete={deleteIndicator}
+                onDelete={deletion.mutateAsync}
               />
             )}
           </ScrollBody>

@@ -4,13 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet, FieldFrame, Icon, Text, Touchable } from '../../components';
+import { BottomSheet, DeleteButton, FieldFrame, Icon, Text, Touchable } from '../../components';
 import { useMediaImage, useUploads } from '../../hooks/media';
 import { useHasPermission } from '../../hooks/profile';
 import { useDeleteEvidencePhoto, type Criterion } from '../../hooks/selfEvaluation';
 import { PhotoSheet } from '../media/PhotoSheet';
 import { UploadBanner } from '../media/UploadBanner';
-import { DeleteButton } from '../plan/DeleteButton';
 
 const MAX_PHOTO_COUNT = 12;
 const TILE_CLASS_NAME = 'aspect-square w-[31%] overflow-hidden rounded-control bg-card';
@@ -21,19 +20,21 @@ function PhotoTile({ photoKey, label }: { photoKey: string; label: string }) {
   const image = useMediaImage(photoKey);
   const deletePhoto = useDeleteEvidencePhoto(photoKey);
   const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => setIsOpen(false);
 
   return (
     <>
       <Touchable aria-label={label} className={TILE_CLASS_NAME} onPress={() => setIsOpen(true)}>
         <Image {...image} alt="" style={StyleSheet.absoluteFill} />
       </Touchable>
-      <BottomSheet isOpen={isOpen} isTall title={label} onClose={() => setIsOpen(false)}>
+      <BottomSheet isOpen={isOpen} isTall title={label} onClose={closeSheet}>
         <Image {...image} alt={label} contentFit="contain" style={{ flex: 1 }} />
         {canManage && (
           <DeleteButton
-            label={t('selfEvaluation.evidence.deletePhoto')}
-            question={t('selfEvaluation.evidence.deletePhotoTitle')}
-            onDelete={deletePhoto.mutateAsync}
+            title={t('selfEvaluation.evidence.deletePhotoTitle')}
+            // The sheet also closes after a failure, because it would cover the error toast.
+            onDelete={() => deletePhoto.mutateAsync().finally(closeSheet)}
+            onDeleted={closeSheet}
           />
         )}
       </BottomSheet>
