@@ -5,6 +5,7 @@ export const reports = {
   excel: 'إكسل',
   emptyTitle: 'لا بيانات للتقرير',
   noRows: 'لا توجد سجلات.',
+  scrollHint: 'اسحب الجدول جانبيًا لبقية الأعمدة.',
   showMore: 'عرض المزيد ({{value}} من {{total}})',
   rowCount_zero: 'لا سجلات',
   rowCount_one: 'سجل واحد',
@@ -131,7 +132,7 @@ export const reports = {
   selfEvaluation: {
     title: 'التقويم الذاتي',
     description: 'التقديرات والشواهد في كل مجال',
-    criteria: 'المؤشرات',
+    criteria: 'المحكات',
     empty: 'لم يُقيَّم أي مؤشر في هذا العام. اختر عامًا آخر.',
   },
 };

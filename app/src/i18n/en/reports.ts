@@ -5,6 +5,7 @@ export const reports = {
   excel: 'Excel',
   emptyTitle: 'Nothing to report',
   noRows: 'No records.',
+  scrollHint: 'Swipe the table sideways for more columns.',
   showMore: 'Show more ({{value}} of {{total}})',
   rowCount_one: '{{count}} row',
   rowCount_other: '{{count}} rows',

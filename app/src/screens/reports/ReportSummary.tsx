@@ -34,7 +34,10 @@ export function ReportSummary({ report }: { report: Report }) {
         )}
         <View className="flex-row flex-wrap gap-2">
           {others.map(({ label, value, tone }) => (
-            <View key={label} className="grow basis-1/4 rounded-control bg-inset px-2 py-2">
+            <View
+              key={label}
+              className={`grow rounded-control bg-inset p-2 ${others.length > 3 ? 'basis-2/5' : 'basis-1/4'}`}
+            >
               <Text variant="title" tone={tone} align="center">
                 {value}
               </Text>

@@ -6,12 +6,13 @@ import { Button, Card, Chip, SectionHeader, Text } from '../../components';
 import type { PrintContext } from '../../services/print';
 import { formatRow, isNumeric, type Table } from '../../services/reports/model';
 
-const FIRST_ROW_COUNT = 10;
+const FIRST_ROW_COUNT = 15;
 const FURTHER_ROW_COUNT = 50;
+const MAX_VISIBLE_COLUMN_COUNT = 5;
 // In points, before the font scale. A row has room for two lines.
 const ROW_HEIGHT = 48;
 const CHARACTER_WIDTH = 7.5;
-const CELL_PADDING = 20;
+const CELL_PADDING = 24;
 const MIN_COLUMN_WIDTH = 56;
 const MAX_COLUMN_WIDTH = 220;
 const PINNED_WIDTH_SHARE = 0.38;
@@ -73,7 +74,7 @@ function TableGrid({ context, table }: ReportTableProps) {
       <View
         aria-hidden
         className="border-e border-line"
-        style={{ width: width * PINNED_WIDTH_SHARE }}
+        style={{ width: Math.min(widths[0] ?? 0, width * PINNED_WIDTH_SHARE) }}
       >
         {rows.map(([text], rowIndex) => (
           <View key={rowIndex} {...getRowProps(rowIndex)}>
@@ -124,6 +125,11 @@ export function ReportTable({ context, table }: ReportTableProps) {
   return (
     <>
       <SectionHeader title={table.title} trailing={<Chip label={String(rowCount)} />} />
+      {rowCount > 0 && table.columns.length > MAX_VISIBLE_COLUMN_COUNT && (
+        <Text variant="micro" tone="muted" className="-mb-1">
+          {t('reports.scrollHint')}
+        </Text>
+      )}
       {rowCount === 0 ? (
         <Card>
           <Text tone="muted">{t('reports.noRows')}</Text>

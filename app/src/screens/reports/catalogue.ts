@@ -3,6 +3,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileUser from 'lucide-react-native/icons/file-user';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Presentation from 'lucide-react-native/icons/presentation';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Target from 'lucide-react-native/icons/target';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -73,6 +74,14 @@ const CATALOGUE = [
     icon: Lightbulb,
     tone: 'warning',
     permissions: ['read_strategy_logs', 'teach'],
+  },
+  {
+    name: 'visit',
+    group: 'staff',
+    route: 'Visits',
+    icon: Presentation,
+    tone: 'info',
+    permissions: ['manage_visits', 'teach'],
   },
   {
     name: 'plan',

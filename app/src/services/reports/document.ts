@@ -18,7 +18,7 @@ const STYLES = `
   table { font-size: 9.5pt; }
   th, td { padding: 1.1mm 1.8mm; }
   td { overflow-wrap: break-word; }
-  td.center { white-space: nowrap; }
+  td.center, .short-text { white-space: nowrap; }
   .long-text { overflow-wrap: anywhere; white-space: pre-wrap; }
   .has-totals tbody tr:last-child { font-weight: 700; background: ${printColors.fill}; break-before: avoid; }
   .figures { display: flex; gap: 3mm; margin-bottom: 3mm; }
@@ -31,6 +31,8 @@ const STYLES = `
 
 // Only a text this long may break inside a word, so that columns of names keep their width.
 const LONG_TEXT_LENGTH = 30;
+// A text this short, such as a class name, stays on one line.
+const SHORT_TEXT_LENGTH = 11;
 
 /** Returns the column indexes of each part of a table. Every part repeats the first column. */
 export function splitColumns(columnCount: number): number[][] {
@@ -44,6 +46,7 @@ export function splitColumns(columnCount: number): number[][] {
 }
 
 function renderText(text = '') {
+  if (text.length <= SHORT_TEXT_LENGTH) return html`<span class="short-text">${text}</span>`;
   return text.length > LONG_TEXT_LENGTH ? html`<span class="long-text">${text}</span>` : text;
 }
 

@@ -2,7 +2,7 @@ import type { DateRange } from '../../../hooks/reports';
 import type { Schemas } from '../../../services/api/types';
 import type { PrintContext } from '../../../services/print';
 import { formatCell, type Column, type Figure } from '../../../services/reports/model';
-import type { ClassIdentity } from '../../../utils';
+import { isolateLtr, type ClassIdentity } from '../../../utils';
 
 /** Both ends in both calendars, with their years. */
 export function formatRange({ t, format }: PrintContext, { from, to }: DateRange): string {
@@ -58,13 +58,12 @@ export function createPeriodColumn({ t }: PrintContext): Column<{ period_index: 
 /** The mark of an absent, late or excused student, and its periods. */
 export function createMarkColumns({
   t,
-  format,
 }: PrintContext): Column<{ attendance: Schemas['Attendance']; period_indexes: number[] }>[] {
   return [
     { title: t('reports.status'), getCell: (row) => t(`common.attendance.${row.attendance}`) },
     {
       title: t('reports.periods'),
-      getCell: (row) => format.formatList(row.period_indexes.map(String)),
+      getCell: (row) => isolateLtr(row.period_indexes.join(', ')),
     },
   ];
 }
