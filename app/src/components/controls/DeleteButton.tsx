@@ -12,19 +12,20 @@ interface DeleteButtonProps {
   /** The confirmation's question, such as "Delete this visit?". */
   title: string;
   message?: string;
+  label?: string;
   onDelete: () => Promise<unknown>;
   /** Replaces going back. */
   onDeleted?: () => void;
 }
 
 /** Deletes a detail screen's record after a confirmation, and goes back. */
-export function DeleteButton({ title, message, onDelete, onDeleted }: DeleteButtonProps) {
+export function DeleteButton({ title, message, onDelete, onDeleted, ...props }: DeleteButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const toast = useToast();
   const [isDeleting, setIsDeleting] = useState(false);
-  const label = t('common.actions.delete');
+  const label = props.label ?? t('common.actions.delete');
 
   async function confirmDeletion() {
     const question = { title, message: message ?? t('common.form.deleteMessage') };

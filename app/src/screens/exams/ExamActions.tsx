@@ -3,19 +3,18 @@ import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useToast } from '../../components';
+import { Button, DeleteButton, useToast } from '../../components';
 import { useDeleteExam } from '../../hooks/exams';
 import { useShareDownload } from '../../hooks/printing';
 import { api } from '../../services/api/client';
 import type { Exam } from '../../services/exams/scoring';
-import { useDeletion } from './useDeletion';
 
 export function ExamActions({ exam }: { exam: Exam }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
   const shareDownload = useShareDownload();
-  const deletion = useDeletion('exams.detail', useDeleteExam(exam.id));
+  const deleteExam = useDeleteExam(exam.id);
   const { pdf_key } = exam;
 
   function sharePdf(key: string) {
@@ -45,7 +44,12 @@ export function ExamActions({ exam }: { exam: Exam }) {
             label={t('exams.detail.copy')}
             onPress={() => navigation.navigate('NewExam', { source: exam })}
           />
-          <Button {...deletion} />
+          <DeleteButton
+            label={t('exams.detail.delete')}
+            title={t('exams.detail.deleteTitle')}
+            message={t('exams.detail.deleteMessage')}
+            onDelete={deleteExam.mutateAsync}
+          />
         </>
       )}
     </>

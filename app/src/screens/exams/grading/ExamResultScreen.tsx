@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  DeleteButton,
   EmptyState,
   Screen,
   ScrollBody,
@@ -19,7 +20,6 @@ import { joinRecordId } from '../../../services/media/uploadTargets';
 import { useFormat } from '../../../utils';
 import { UploadBanner } from '../../media/UploadBanner';
 import { ExamLoader } from '../ExamLoader';
-import { useDeletion } from '../useDeletion';
 import { AnswerList } from './AnswerList';
 import { SaveNotice } from './SaveNotice';
 import { ScoreCard } from './ScoreCard';
@@ -41,14 +41,15 @@ function SavedResult({ exam, student, result }: SavedResultProps) {
   const storedPhoto = useMediaImage(result.image_key);
   const { uploads, discard } = useUploads('answerSheet', joinRecordId(exam.id, student.id));
   const [upload] = uploads;
-  const deletion = useDeletion(
-    'exams.review',
-    useDeleteExamResult(exam.id, student.id),
-    () => upload && discard(upload.key),
-  );
+  const deleteResult = useDeleteExamResult(exam.id, student.id);
   const { answers, isEdited } = edits;
 
   useDiscardGuard(isEdited);
+
+  async function deleteWithPhoto() {
+    await deleteResult.mutateAsync();
+    if (upload) discard(upload.key);
+  }
 
   function saveCorrection() {
     mutate(
@@ -91,7 +92,14 @@ function SavedResult({ exam, student, result }: SavedResultProps) {
           edits={edits}
           photo={upload ? { source: { uri: upload.uri } } : storedPhoto}
         />
-        {exam.can_edit && <Button {...deletion} />}
+        {exam.can_edit && (
+          <DeleteButton
+            label={t('exams.review.delete')}
+            title={t('exams.review.deleteTitle')}
+            message={t('exams.review.deleteMessage')}
+            onDelete={deleteWithPhoto}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );
