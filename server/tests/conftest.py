@@ -69,3 +69,13 @@ def other_school(factory):
 @pytest.fixture
 def principal(school):
     return school.add_user("principal", "عبدالرحمن السبيعي")
+
+
+@pytest.fixture
+def counsellor(school):
+    return school.add_user("counsellor", "عماد الشهري")
+
+
+@pytest.fixture
+def student(school):
+    return school.students[0]

@@ -51,7 +51,7 @@ def fill_covers(
     slots = [Slot(cover.id, cover.period_index) for cover in covers]
     rankings = propose_covers(slots, teachers, demo.school.cover_weekly_limit)
     for cover in covers:
-        if teacher := rankings[cover.id].best:
+        if teacher := rankings[cover.id].first_choice:
             cover.sqlmodel_update(
                 {"cover_teacher_id": teacher.id, "state": CoverState.ACKNOWLEDGED}
             )

@@ -7,9 +7,9 @@ from sqlmodel import Session
 from dev.demo.accounts import seed_account_changes
 from dev.demo.counselling import seed_counselling
 from dev.demo.covers import seed_covers
+from dev.demo.exams import seed_exams
 from dev.demo.exits import seed_exits
 from dev.demo.grades import seed_grades
-from dev.demo.exams import seed_exams
 from dev.demo.notifications import seed_notifications
 from dev.demo.plan import seed_plan, seed_self_evaluation
 from dev.demo.school import DemoSchool

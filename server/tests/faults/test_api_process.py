@@ -74,7 +74,7 @@ def test_shutdown_finishes_a_save_in_progress(api, pause_save):
 
 def test_save_cut_from_the_database_fails_whole(database_proxy, school, pause_save):
     with pause_save() as response:
-        database_proxy.cut()
+        database_proxy.disconnect()
         response.result()
 
     assert response.result().json()["code"] == "service_unavailable"
@@ -82,7 +82,7 @@ def test_save_cut_from_the_database_fails_whole(database_proxy, school, pause_sa
 
 
 def test_api_recovers_from_a_database_outage(api, database_proxy, school, save_absence):
-    database_proxy.cut()
+    database_proxy.disconnect()
     assert api.send_request(school.teacher, "GET", "/ready").status_code == 503
     assert api.send_request(school.teacher, "GET", "/health").status_code == 204
 
@@ -100,7 +100,7 @@ def test_live_updates_resume_after_a_database_outage(api, database_proxy, school
             yield websocket
 
     with subscribe() as websocket:
-        database_proxy.cut()
+        database_proxy.disconnect()
         with pytest.raises(ConnectionClosed, match="1013"):
             websocket.recv(30)
     database_proxy.restore()
@@ -113,6 +113,6 @@ def test_live_updates_resume_after_a_database_outage(api, database_proxy, school
 
 
 def test_redis_outage_stops_no_sheet(redis_proxy, save_absence):
-    redis_proxy.cut()
+    redis_proxy.disconnect()
 
     assert save_absence().status_code == 200

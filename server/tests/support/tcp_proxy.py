@@ -9,8 +9,8 @@ class RelayHandler(socketserver.BaseRequestHandler):
     def handle(self):
         with suppress(OSError), socket.create_connection(self.server.target) as upstream:
             peers = {self.request: upstream, upstream: self.request}
-            cut_count = self.server.cut_count
-            while self.server.is_open and cut_count == self.server.cut_count:
+            disconnect_count = self.server.disconnect_count
+            while self.server.is_open and disconnect_count == self.server.disconnect_count:
                 for source in select.select(peers, [], [], 0.02)[0]:
                     data = source.recv(65536)
                     if not data or not self.server.is_open:
@@ -26,12 +26,12 @@ class TcpProxy(socketserver.ThreadingTCPServer):
         self.port = self.server_address[1]
         self.target = target
         self.is_open = True
-        self.cut_count = 0
+        self.disconnect_count = 0
 
-    def cut(self):
+    def disconnect(self):
         """Close every connection, and each new one until `restore`."""
         self.is_open = False
-        self.cut_count += 1
+        self.disconnect_count += 1
 
     def restore(self):
         self.is_open = True
@@ -42,5 +42,5 @@ def run_tcp_proxy(host, port):
     with TcpProxy((host, port)) as proxy:
         threading.Thread(target=proxy.serve_forever, args=[0.02], daemon=True).start()
         yield proxy
-        proxy.cut()
+        proxy.disconnect()
         proxy.shutdown()

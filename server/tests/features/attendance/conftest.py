@@ -4,8 +4,3 @@ import pytest
 @pytest.fixture
 def deputy(school):
     return school.add_user("student_affairs_deputy")
-
-
-@pytest.fixture
-def student(school):
-    return school.students[0]

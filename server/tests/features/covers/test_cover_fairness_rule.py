@@ -41,7 +41,7 @@ class RandomSchool:
         slots = [Slot(*item) for item in self.periods.items()]
         # One (period, teacher id or None) for each slot, in the order in which they were filled.
         self.turns = [
-            (self.periods[cover_id], ranking.best and ranking.best.id)
+            (self.periods[cover_id], ranking.first_choice and ranking.first_choice.id)
             for cover_id, ranking in propose_covers(slots, self.teachers, self.limit).items()
         ]
         self.bookings = [

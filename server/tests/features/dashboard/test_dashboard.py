@@ -8,11 +8,6 @@ from tests.support.school import list_other_profiles
 LEADERS = ["principal", "deputy", "staff_affairs_deputy", "student_affairs_deputy"]
 
 
-@pytest.fixture
-def principal(school):
-    return school.add_user("principal")
-
-
 def get_today(user):
     return user.get("/dashboard").json()["days"][-1]
 

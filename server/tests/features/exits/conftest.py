@@ -4,11 +4,6 @@ from tests.support.exits import send_permit
 
 
 @pytest.fixture
-def counsellor(school):
-    return school.add_user("counsellor")
-
-
-@pytest.fixture
 def approver(school):
     return school.add_user("student_affairs_deputy")
 
@@ -16,11 +11,6 @@ def approver(school):
 @pytest.fixture
 def gate(school):
     return school.add_user("gate")
-
-
-@pytest.fixture
-def student(school):
-    return school.students[0]
 
 
 @pytest.fixture

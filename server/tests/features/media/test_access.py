@@ -19,11 +19,6 @@ def add_photo(user, student):
 
 
 @pytest.fixture
-def principal(school):
-    return school.add_user("principal")
-
-
-@pytest.fixture
 def run_cleanup(client, clock):
     def run_after(elapsed):
         clock.now += elapsed

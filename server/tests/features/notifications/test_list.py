@@ -12,7 +12,7 @@ def get_unread_count(user):
     return user.get("/me").json()["unread_notification_count"]
 
 
-def age_notifications(school, age):
+def backdate_notifications(school, age):
     school.factory.run_sql(
         "UPDATE notification SET created_at = :at WHERE school_id = :id",
         at=school.factory.clock.now - age,
@@ -22,7 +22,7 @@ def age_notifications(school, age):
 
 def test_list_is_newest_first(school):
     add_notification(school.teacher, "older")
-    age_notifications(school, timedelta(days=100))
+    backdate_notifications(school, timedelta(days=100))
     add_notification(school.teacher, "newer")
 
     assert [item["kind"] for item in list_items(school.teacher)] == ["newer", "older"]
@@ -74,7 +74,7 @@ def test_api_has_no_route_that_creates_a_notification(school):
 
 def test_cleanup_deletes_only_notifications_older_than_180_days(client, school):
     add_notification(school.teacher, "old")
-    age_notifications(school, timedelta(days=181))
+    backdate_notifications(school, timedelta(days=181))
     add_notification(school.teacher, "recent")
 
     client.portal.call(delete_expired_records, client.app.state.resources)

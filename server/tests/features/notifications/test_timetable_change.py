@@ -10,11 +10,6 @@ from tests.support.outbox import call_service, list_notifications
 EXPECTED = [("timetable_changed", {"from_date": "2027-01-17"})]
 
 
-@pytest.fixture
-def principal(school):
-    return school.add_user("principal")
-
-
 def assign_lesson(school, leader, teacher, period_index=3):
     lesson = WeeklyLesson(school.school_class.id, 1, period_index, teacher.id, "رياضيات", None)
     call_service(leader, apply_timetable_changes, date(2027, 1, 17), [lesson])

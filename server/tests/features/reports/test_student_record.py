@@ -10,16 +10,6 @@ from tests.support.school import PROFILES
 AFFAIRS_READERS = ("student_affairs_deputy", "counsellor", "student_affairs")
 
 
-@pytest.fixture
-def student(school):
-    return school.students[0]
-
-
-@pytest.fixture
-def counsellor(school):
-    return school.add_user("counsellor")
-
-
 def test_attendance_is_limited_to_the_range(school, student, principal):
     mark_lesson(school, student, LAST_MONDAY, attendance="absent")
     mark_lesson(school, student, attendance="late")

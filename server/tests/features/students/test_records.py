@@ -12,11 +12,6 @@ MANAGERS = ["principal", "student_affairs_deputy", "student_affairs"]
 GUARDIAN_READERS = ["counsellor", "student_affairs_deputy", "student_affairs"]
 
 
-@pytest.fixture
-def principal(school):
-    return school.add_user("principal")
-
-
 def send_student(school, user, **fields):
     body = {"id": uuid4(), "full_name": "زياد عمر", "student_no": "77"}
     return user.post("/students", body | {"class_id": school.school_class.id} | fields)

@@ -7,11 +7,6 @@ def search_names(user, path="/students", **parameters):
     return [item["full_name"] for item in user.get(path, params=parameters).json()["items"]]
 
 
-@pytest.fixture
-def counsellor(school):
-    return school.add_user("counsellor")
-
-
 def test_acceptance_07_teacher_gets_no_students_of_another_class_over_http(school):
     assert search_names(school.teacher, class_id=school.other_class.id) == []
     assert school.teacher.get(f"/students/{school.other_student.id}").status_code == 404

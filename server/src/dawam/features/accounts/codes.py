@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from dawam.core.security import encrypt_secret
 from dawam.core.settings import EncryptionSettings
-from dawam.features.auth.codes import generate_code, normalise_code
+from dawam.features.auth.codes import generate_code, normalize_code
 
 
 @dataclass(frozen=True)
@@ -19,7 +19,7 @@ class NewCode:
 def hash_account_code(settings: EncryptionSettings, code: str) -> str:
     """The hash is keyed, so database access alone cannot store a code that the API accepts."""
     key = settings.encryption_key.get_secret_value().encode()
-    return hmac.new(key, normalise_code(code).encode(), "sha256").hexdigest()
+    return hmac.new(key, normalize_code(code).encode(), "sha256").hexdigest()
 
 
 def create_account_code(settings: EncryptionSettings) -> NewCode:

@@ -1,4 +1,5 @@
-from dawam.features.students.queries import CLASS_NAME, STUDENTS
+from dawam.features.classes.queries import CLASS_NAME
+from dawam.features.students.queries import STUDENTS
 
 STUDENT_SUMMARY = f"""
     (SELECT json_build_object(

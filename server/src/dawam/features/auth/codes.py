@@ -22,14 +22,14 @@ def generate_recovery_codes() -> list[str]:
     return [generate_code() for _ in range(RECOVERY_CODE_COUNT)]
 
 
-def normalise_code(code: str) -> str:
+def normalize_code(code: str) -> str:
     """Drop separators, upper-case letters and convert Arabic-Indic digits."""
     characters = (character for character in code.upper() if character.isalnum())
     return "".join(str(unicodedata.decimal(character, character)) for character in characters)
 
 
 def hash_code(code: str) -> str:
-    return hash_token(normalise_code(code))
+    return hash_token(normalize_code(code))
 
 
 def find_totp_step(secret: str, code: str) -> int | None:
@@ -37,6 +37,6 @@ def find_totp_step(secret: str, code: str) -> int | None:
     totp = pyotp.TOTP(secret)
     current_step = int(time.time()) // totp.interval
     for step in (current_step - 1, current_step, current_step + 1):
-        if secrets.compare_digest(totp.generate_otp(step).encode(), normalise_code(code).encode()):
+        if secrets.compare_digest(totp.generate_otp(step).encode(), normalize_code(code).encode()):
             return step
     return None

@@ -7,15 +7,16 @@ from dawam.core.live import publish_topics
 from dawam.core.pagination import Page, PageRequest
 from dawam.core.queries import run_sql, update_record
 from dawam.features.classes.models import SchoolClass
+from dawam.features.classes.queries import CLASS_ORDER
 from dawam.features.classes.schemas import ClassName, ClassSummary
 
-LIST_CLASSES = """
+LIST_CLASSES = f"""
     SELECT id, grade, section, (
         SELECT count(*) FROM enrolment
         WHERE class_id = school_class.id AND app.includes_date(starts_on, ends_on, :today)
     ) AS student_count
     FROM school_class WHERE NOT archived
-    ORDER BY grade, length(section), section OFFSET :offset LIMIT :limit
+    ORDER BY {CLASS_ORDER} OFFSET :offset LIMIT :limit
 """
 
 INSERT_CLASSES = """

@@ -128,10 +128,12 @@ def list_exclusions(ranking: Ranking) -> list[tuple[Teacher, ExclusionReason]]:
 
 
 def describe_ranking(ranking: Ranking) -> CoverProposal:
-    counts = Counter([] if ranking.best else (reason for _, reason in list_exclusions(ranking)))
+    counts = Counter(
+        [] if ranking.first_choice else (reason for _, reason in list_exclusions(ranking))
+    )
     return CoverProposal(
-        state=CoverState.ASSIGNED if ranking.best else CoverState.OPEN,
-        teacher=ranking.best,
+        state=CoverState.ASSIGNED if ranking.first_choice else CoverState.OPEN,
+        teacher=ranking.first_choice,
         is_manual=False,
         exclusions=[
             ExclusionCount(reason=item, count=count) for item, count in counts.most_common()

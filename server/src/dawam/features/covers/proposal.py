@@ -64,7 +64,7 @@ class Ranking:
     excluded: list[tuple[Teacher, ExclusionReason]]
 
     @property
-    def best(self) -> Teacher | None:
+    def first_choice(self) -> Teacher | None:
         return self.eligible[0] if self.eligible else None
 
 
@@ -100,7 +100,7 @@ def rank_teachers(teachers: Iterable[Teacher], period_index: int, weekly_limit: 
 def propose_covers(
     slots: Sequence[Slot], teachers: Iterable[Teacher], weekly_limit: int
 ) -> dict[UUID, Ranking]:
-    """Return each slot's ranking at its turn, by cover id; `best` is the proposed teacher.
+    """Return each slot's ranking at its turn, by cover id; `first_choice` is the proposed teacher.
 
     The slot with the fewest eligible teachers goes first, and each proposal counts toward the
     limit and the ranking of the later ones.
@@ -116,6 +116,8 @@ def propose_covers(
         slot = min(pending_slots, key=lambda slot: len(by_period[slot.period_index].eligible))
         pending_slots.remove(slot)
         ranking = rankings[slot.cover_id] = by_period[slot.period_index]
-        if ranking.best:
-            teachers_by_id[ranking.best.id] = ranking.best.add_cover(slot.period_index)
+        if ranking.first_choice:
+            teachers_by_id[ranking.first_choice.id] = ranking.first_choice.add_cover(
+                slot.period_index
+            )
     return rankings

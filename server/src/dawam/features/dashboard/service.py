@@ -3,6 +3,7 @@ from datetime import date
 from dawam.core.context import Context
 from dawam.core.enums import Permission
 from dawam.core.queries import run_sql
+from dawam.features.classes.queries import CLASS_ORDER
 from dawam.features.dashboard.schemas import Dashboard, DayAttendance
 from dawam.features.timetable.schemas import DatedLesson
 from dawam.features.timetable.service import resolve_lessons
@@ -12,23 +13,23 @@ GET_DASHBOARD = """
         app.get_cover_totals() AS covers
 """
 
-LIST_CLASS_ATTENDANCE = """
+LIST_CLASS_ATTENDANCE = f"""
     SELECT json_build_object('id', id, 'grade', grade, 'section', section) AS school_class,
         sum(present_count) AS present_count, sum(absent_count) AS absent_count,
         sum(late_count) AS late_count, sum(excused_count) AS excused_count
     FROM lesson_sheet JOIN school_class ON school_class.id = class_id
     WHERE date = :date AND is_recorded
         AND (SELECT holiday_name IS NULL FROM app.resolve_days(:school_id, :date, :date))
-    GROUP BY id ORDER BY grade, length(section), section
+    GROUP BY id ORDER BY {CLASS_ORDER}
 """
 
-LIST_ATTENDANCE_EXCEPTIONS = """
+LIST_ATTENDANCE_EXCEPTIONS = f"""
     SELECT student_id, full_name, attendance, period_indexes,
         json_build_object('id', class_id, 'grade', grade, 'section', section) AS school_class
     FROM app.list_attendance_exceptions(:school_id, :date)
     JOIN student ON student.id = student_id
     JOIN school_class ON school_class.id = class_id
-    ORDER BY grade, length(section), section, full_name
+    ORDER BY {CLASS_ORDER}, full_name
 """
 
 

@@ -1,4 +1,4 @@
-from dawam.features.students.queries import CLASS_NAME
+from dawam.features.classes.queries import CLASS_NAME
 
 HEADER_COLUMNS = f"""
     exam.id, assessment_id, title, {CLASS_NAME} AS school_class, subject, date, max_score,

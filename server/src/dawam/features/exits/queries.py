@@ -1,4 +1,5 @@
-from dawam.features.students.queries import CLASS_NAME, STUDENTS
+from dawam.features.classes.queries import CLASS_NAME
+from dawam.features.students.queries import STUDENTS
 
 # The join drops the permits of students whom the caller may no longer read.
 PERMITS = f"""

@@ -1,4 +1,4 @@
-from dawam.features.students.queries import CLASS_NAME
+from dawam.features.classes.queries import CLASS_NAME, CLASS_ORDER
 
 # The caller's own courses first. A holder of read_grades also gets every other that is taught.
 LIST_COURSES = f"""
@@ -9,7 +9,7 @@ LIST_COURSES = f"""
         UNION
         SELECT scope_class_id, subject FROM assignment WHERE kind = 'teach' AND :can_read_all
     ) AS course JOIN school_class ON id = class_id
-    ORDER BY can_edit DESC, archived, grade, section, subject
+    ORDER BY can_edit DESC, archived, {CLASS_ORDER}, subject
 """
 
 # A term's gradebook runs until the next term starts, and the first term's has no start, so that

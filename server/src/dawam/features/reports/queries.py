@@ -1,4 +1,5 @@
-from dawam.features.students.queries import CLASS_NAME, LIST_EXCEPTIONS
+from dawam.features.classes.queries import CLASS_NAME, CLASS_ORDER
+from dawam.features.students.queries import LIST_EXCEPTIONS
 
 ATTENDANCE_COUNTS = """
     count(*) FILTER (WHERE attendance = 'present') AS present_count,
@@ -38,7 +39,7 @@ LIST_UNEXCUSED_DAYS = """
     FROM app.list_unexcused_days(:school_id, :from_date, :to_date) AS day
 """
 
-LIST_CLASSES = "SELECT * FROM school_class ORDER BY grade, length(section), section"
+LIST_CLASSES = f"SELECT * FROM school_class ORDER BY {CLASS_ORDER}"
 
 LIST_STUDENTS = """
     SELECT id, full_name, student_no FROM student WHERE id = ANY (CAST(:ids AS uuid[]))

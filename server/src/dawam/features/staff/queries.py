@@ -1,3 +1,5 @@
+from dawam.features.classes.queries import CLASS_ORDER
+
 STAFF_ROWS = """
     SELECT member.id, full_name, role, has_been_counsellor, email, mfa_enrolled, cover_exempt,
         exempt_reason, status, code_expires_at,
@@ -26,7 +28,7 @@ GET_ACCOUNT = f"""
             )
             FROM assignment LEFT JOIN school_class ON school_class.id = scope_class_id
             WHERE staff_id = :id AND (ends_on IS NULL OR ends_on >= :today)
-            ORDER BY kind, subject, grade, section
+            ORDER BY kind, subject, {CLASS_ORDER}
         ) AS assignments,
         ARRAY(
             SELECT DISTINCT ON (weekday, period_index, grade, section) json_build_object(

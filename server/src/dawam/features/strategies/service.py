@@ -5,6 +5,7 @@ from dawam.core.enums import Permission
 from dawam.core.live import publish_topics
 from dawam.core.pagination import Page, PageRequest
 from dawam.core.queries import delete_record, insert_record, run_sql, update_record
+from dawam.features.classes.queries import CLASS_NAME
 from dawam.features.strategies.models import StrategyLog
 from dawam.features.strategies.schemas import (
     StrategyLogCreate,
@@ -12,7 +13,6 @@ from dawam.features.strategies.schemas import (
     StrategyLogUpdate,
     StrategyUsage,
 )
-from dawam.features.students.queries import CLASS_NAME
 
 MAX_USAGE_COUNT = 50
 

@@ -1,7 +1,4 @@
-CLASS_NAME = """
-    (SELECT json_build_object('id', id, 'grade', grade, 'section', section)
-        FROM school_class WHERE id = class_id)
-"""
+from dawam.features.classes.queries import CLASS_NAME
 
 # Each student with today's class, or else their next one.
 STUDENTS = """

@@ -1,5 +1,7 @@
+from dawam.features.classes.queries import CLASS_ORDER
+
 # Each slot is read at its next occurrence that has not started, which is the one an edit changes.
-GET_WEEK = """
+GET_WEEK = f"""
     WITH week_lesson AS (
         SELECT class_id, weekday, period_index, teacher_id, subject, room FROM lesson
         WHERE app.includes_date(starts_on, ends_on, CAST(:from_date AS date) + CASE
@@ -23,7 +25,7 @@ GET_WEEK = """
             WHERE starts_on IS NULL AND weekday = ANY (CAST((SELECT weekdays FROM school) AS int[]))
         ),
         'classes', (
-            SELECT coalesce(json_agg(school_class ORDER BY grade, length(section), section), '[]')
+            SELECT coalesce(json_agg(school_class ORDER BY {CLASS_ORDER}), '[]')
             FROM school_class WHERE NOT archived
         ),
         'teachers', (
