@@ -83,7 +83,7 @@ const getPermission = async () => ({
   canAskAgain: false,
 });
 
-/** Sees the file that the user chooses, or the URL in a "camera-image" event on `window`. */
+/** Captures the file that the user chooses, or the URL in a "camera-image" event on `window`. */
 export const camera: Camera = {
   getPermission,
   requestPermission: getPermission,

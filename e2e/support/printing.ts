@@ -15,7 +15,7 @@ async function openDocument(phone: Phone, html: string) {
   return page;
 }
 
-/** Makes the fake printer hand the app a real PDF file, as a phone does. Call before `launch`. */
+/** Makes the fake printer return a real PDF file, as a phone does. Call before `launch`. */
 export async function enablePdfFiles(phone: Phone): Promise<void> {
   await phone.page.exposeFunction('renderPdf', async (html: string) => {
     const page = await openDocument(phone, html);

@@ -4,7 +4,7 @@ import type { Profile } from '../hooks/profile';
 /** The fifth tab is always More. */
 const MAX_MODULE_TAB_COUNT = 4;
 
-// In order of preference. The later slots stand in for earlier ones that a user may not open.
+// In order of preference. Later slots replace earlier ones that a user may not open.
 const LEADER_SLOTS: TabSlot[] = [
   'dashboard',
   'coverDistribution',

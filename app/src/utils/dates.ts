@@ -1,5 +1,4 @@
 // Dates are ISO strings ("2027-01-11") and times of day are "HH:mm" or "HH:mm:ss", as in the API.
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -32,10 +31,6 @@ export function getDateInZone(instant: Date | string, timeZone: string): string 
 
 export function getTimeInZone(instant: Date | string, timeZone: string): string {
   return lightFormat(toZonedTime(instant, timeZone), 'HH:mm');
-}
-
-export function createInstant(isoDate: string, time: string, timeZone: string): Date {
-  return fromZonedTime(`${isoDate}T${time}`, timeZone);
 }
 
 export function getMinuteOfDay(time: string): number {

@@ -3,6 +3,9 @@ const DIACRITICS_AND_TATWEEL = /[\u064b-\u065f\u0670\u0640]/g;
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const HONORIFIC = /^(أ|د|م|Mr|Mrs|Ms|Dr)\.\s*/;
 
+/** Shown in place of a figure that has no value. */
+export const BLANK_TEXT = '–';
+
 /** Keeps an email, code or fraction in left-to-right order inside Arabic text. */
 export function isolateLtr(text: string): string {
   return `\u2066${text}\u2069`;

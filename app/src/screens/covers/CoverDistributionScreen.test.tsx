@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/actions';
 import {
   buildCover,
   buildCoverPlan,
@@ -14,10 +15,6 @@ import type { Permission } from '../../hooks/profile';
 import { CoverDistributionScreen } from './CoverDistributionScreen';
 
 const proposedCover = buildCover(4, { proposal: buildProposal('Faisal') });
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderPlan(
   covers: PlannedCover[],

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/actions';
 import { buildProfile } from '../../../test/factories/profile';
 import { createFakeAdapters } from '../../../test/fakes/adapters';
 import { createErrorResponse, mockApi } from '../../../test/mockApi';
@@ -30,10 +31,6 @@ function renderGate(adapters = createFakeAdapters()) {
 
 async function scanCode(code = TOKEN) {
   fireEvent(await screen.findByTestId('camera-preview'), 'codeScanned', code);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a repeated camera callback sends one request', async () => {

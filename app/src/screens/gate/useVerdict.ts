@@ -7,7 +7,7 @@ import type { VerdictBannerProps } from './VerdictBanner';
 
 const MS_PER_MINUTE = 60_000;
 
-/** `isRecorded` tells this gate's own success from a permit that another scan has used. */
+/** `isRecorded` distinguishes this gate's own success from a permit that another scan has used. */
 export function useVerdict(permit: GatePermit, isRecorded: boolean): VerdictBannerProps {
   const { t } = useTranslation();
   const { formatDateTime, formatTime, formatTimeAgo } = useFormat();

@@ -6,10 +6,9 @@ import { BottomSheet, MetricTile, ScrollBody } from '../../components';
 import type { Course } from '../../hooks/grades';
 import { useEditedRows } from '../../hooks/scoreEdits';
 import { summarizeColumn, type Assessment, type Grid } from '../../services/grades/grid';
-import { useFormat } from '../../utils';
+import { BLANK_TEXT, useFormat } from '../../utils';
 import { AssessmentActions } from './AssessmentActions';
 import { FillColumnForm } from './FillColumnForm';
-import { BLANK_TEXT } from './scores';
 
 interface AssessmentSheetProps {
   course: Course;

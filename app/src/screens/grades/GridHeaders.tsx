@@ -9,9 +9,9 @@ import {
   type Assessment,
   type Grid,
 } from '../../services/grades/grid';
-import { useFormat } from '../../utils';
+import { BLANK_TEXT, useFormat } from '../../utils';
 import { useGridLayout } from './gridLayout';
-import { BLANK_TEXT, formatFraction } from './scores';
+import { formatFraction } from './scores';
 
 export function ClassAverage({ grid }: { grid: Grid }) {
   const { t } = useTranslation();

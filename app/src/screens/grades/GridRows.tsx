@@ -12,10 +12,10 @@ import {
   type Assessment,
   type GridRow,
 } from '../../services/grades/grid';
-import { useFormat } from '../../utils';
+import { BLANK_TEXT, useFormat } from '../../utils';
 import { useGridLayout } from './gridLayout';
 import { ScoreCell } from './ScoreCell';
-import { BLANK_TEXT, formatFraction, formatScore, getShareTone } from './scores';
+import { formatFraction, formatScore, getShareTone } from './scores';
 
 // Both halves of a row subscribe to their own student's edits, so a tap re-renders no other row.
 

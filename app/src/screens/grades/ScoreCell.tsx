@@ -6,8 +6,8 @@ import { Pressable } from 'react-native';
 import { Icon, Text } from '../../components';
 import type { ScoreValue } from '../../store/scoreEdits';
 import { applyAlpha, colors } from '../../theme';
-import { useFormat } from '../../utils';
-import { BLANK_TEXT, formatScore, getShareTone } from './scores';
+import { BLANK_TEXT, useFormat } from '../../utils';
+import { formatScore, getShareTone } from './scores';
 
 interface ScoreCellProps {
   label: string;

@@ -4,7 +4,6 @@ import { i18n } from '../../i18n';
 import type { ScoreValue } from '../../store/scoreEdits';
 import { fieldRules, isolateLtr, translateIssue, type Formatter } from '../../utils';
 
-export const BLANK_TEXT = '–';
 export const MAX_POINTS = 1000;
 
 /** From 0 to `maximum`, with the two decimal places that the server stores. */

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/actions';
 import { buildCounsellorProfile, buildIncident } from '../../../test/factories/counselling';
 import { buildStudent } from '../../../test/factories/students';
 import { mockApi } from '../../../test/mockApi';
@@ -8,10 +9,6 @@ import { AddIncidentScreen, EditIncidentScreen } from './IncidentFormScreens';
 import { IncidentScreen } from './IncidentScreen';
 
 const detailScreen = <IncidentScreen route={{ params: { incidentId: 'incident-1' } }} />;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('a catalogue category brings its severity', async () => {
   const requests = mockApi.post('/incidents', buildIncident());

@@ -1,5 +1,5 @@
 import type { Indicator, Plan } from '../../hooks/plan';
-import { isolateLtr, isolateText } from '../../utils/text';
+import { BLANK_TEXT, isolateLtr, isolateText } from '../../utils';
 
 export const STATUS_TONES = {
   met: 'success',
@@ -9,9 +9,6 @@ export const STATUS_TONES = {
 } as const;
 
 type Status = keyof typeof STATUS_TONES;
-
-/** Stands in for a figure that has not been measured or rated. */
-export const NO_FIGURE = '–';
 
 const NEAR_PERCENT = 75;
 
@@ -30,7 +27,7 @@ export function countIndicators({ goals }: Plan) {
 
 /** "76%" or "24 طالب". */
 export function formatQuantity(value: number | null, unit: Indicator['unit']): string {
-  if (value === null) return NO_FIGURE;
+  if (value === null) return BLANK_TEXT;
   if (unit === '%' || unit === '٪') return isolateLtr(`${value}%`);
   return unit ? `${value} ${isolateText(unit)}` : String(value);
 }

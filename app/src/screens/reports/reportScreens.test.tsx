@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/actions';
 import { buildDaySummary } from '../../../test/factories/dashboard';
 import { buildProfile } from '../../../test/factories/profile';
 import { mockApi } from '../../../test/mockApi';
@@ -30,8 +31,6 @@ const finishedStatus: Schemas['AttendanceReportStatus'] = {
 };
 const pendingStatus = { job_id: 'job-1', state: 'pending', progress: 0.4, report: null } as const;
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 test('the hub lists only the reports that the user may read', async () => {
   await renderScreen(<ReportsScreen />, {

@@ -1,5 +1,5 @@
 import type { FrameworkNode } from '../../hooks/selfEvaluation';
-import { NO_FIGURE } from '../plan/indicators';
+import { BLANK_TEXT } from '../../utils';
 
 export const MAX_RATING = 4;
 export const RATINGS = [1, 2, 3, 4] as const;
@@ -11,7 +11,7 @@ export function roundRating(average: number) {
 }
 
 export function formatAverage(average: number | null): string {
-  return average === null ? NO_FIGURE : average.toFixed(2);
+  return average === null ? BLANK_TEXT : average.toFixed(2);
 }
 
 export function getNodeTitle({ title, english_title }: FrameworkNode, language: string): string {

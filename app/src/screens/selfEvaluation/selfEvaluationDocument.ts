@@ -8,7 +8,7 @@ import {
   type PrintContext,
   type PrintDocument,
 } from '../../services/print';
-import { NO_FIGURE } from '../plan/indicators';
+import { BLANK_TEXT } from '../../utils';
 import { PROGRESS_STYLES, renderBar, renderFigures } from '../plan/printedProgress';
 import { formatAverage, getNodeTitle, MAX_RATING, roundRating } from './ratings';
 
@@ -17,7 +17,7 @@ const STYLES = `${PROGRESS_STYLES}
 `;
 
 function formatLevel({ t }: PrintContext, rating: number | null): string {
-  return rating === null ? NO_FIGURE : t(`selfEvaluation.ratings.${roundRating(rating)}`);
+  return rating === null ? BLANK_TEXT : t(`selfEvaluation.ratings.${roundRating(rating)}`);
 }
 
 function formatRatedCount({ t }: PrintContext, summary: SelfEvaluation | Domain): string {
@@ -60,7 +60,7 @@ function createCriterionColumns(context: PrintContext): Column<Criterion>[] {
     widthMm: 29,
     isCentered: true,
     getCell: ({ [field]: rating }: Criterion) =>
-      rating === null ? NO_FIGURE : `${formatLevel(context, rating)} (${rating})`,
+      rating === null ? BLANK_TEXT : `${formatLevel(context, rating)} (${rating})`,
   });
   return [
     { title: t('selfEvaluation.print.code'), widthMm: 14, getCell: ({ code }) => code },

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/actions';
 import { buildProfile } from '../../../test/factories/profile';
 import { buildIssuedCode, buildStaffAccount, PRINCIPAL } from '../../../test/factories/staff';
 import { mockApi } from '../../../test/mockApi';
@@ -10,10 +11,6 @@ import { StaffFormScreen } from './StaffFormScreen';
 import { StaffListScreen } from './StaffListScreen';
 
 const SCHOOL_CLASS = { id: 'class-1', grade: 7, section: 'أ' };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderDetail(account: Schemas['StaffAccount']) {
   mockApi.get('/staff/{staff_id}', account);

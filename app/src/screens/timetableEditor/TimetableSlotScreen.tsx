@@ -49,7 +49,7 @@ function SlotForm({ week, params }: { week: TimetableWeek; params: TimetableSlot
     { class_id, teacher_ids },
     knownTeacherIds,
   );
-  // The server also knows of clashes with changes scheduled after this week.
+  // The server also detects conflicts with changes scheduled after this week.
   const hasClassClash = classClashes.length > 0 || saveSlot.error?.code === 'class_clash';
   const hasTeacherClash = teacherClashes.length > 0 || saveSlot.error?.code === 'teacher_clash';
   const address = { ...time, class_id, from_date: fromDate };

@@ -9,7 +9,7 @@ interface WeekLoaderProps {
   children: (week: TimetableWeek) => ReactElement;
 }
 
-/** Shows the loading states, then hands the whole screen to a form that needs the week. */
+/** Shows the loading states, then renders a full-screen form that needs the week. */
 export function WeekLoader({ title, fromDate, children }: WeekLoaderProps) {
   const query = useTimetableWeek(fromDate);
   if (query.data) return children(query.data);

@@ -8,6 +8,7 @@ import {
   type PrintDocument,
 } from '../../services/print';
 import { printColors } from '../../theme/printColors';
+import { BLANK_TEXT } from '../../utils';
 import { getRatingLevel, getRubricTitle, MAX_RATING, NOTE_FIELDS } from './rubric';
 
 // Compact rows keep the default rubric and a few lines of notes on one page.
@@ -31,7 +32,7 @@ function renderSection(context: PrintContext, visit: Visit, section: Visit['rubr
     const rating = visit.ratings[item.id] ?? 'not_observed';
     return html`<tr>
       <td><bdi>${getRubricTitle(item, language)}</bdi></td>
-      <td class="center">${rating === 'not_observed' ? '–' : rating}</td>
+      <td class="center">${rating === 'not_observed' ? BLANK_TEXT : rating}</td>
       <td class="center">${t(`visits.ratings.${rating}`)}</td>
     </tr>`;
   });

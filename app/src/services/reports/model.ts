@@ -1,5 +1,6 @@
 // The one model that a report's preview, PDF and workbook all render.
 import type { StatusTone } from '../../theme';
+import { BLANK_TEXT } from '../../utils';
 import type { Schemas } from '../api/types';
 import type { PrintContext } from '../print';
 
@@ -38,7 +39,6 @@ export interface Column<Row> {
   total?: Cell;
 }
 
-export const BLANK_CELL = '–';
 const ISO_DATE = /^\d{4}-\d{2}-\d{2}$/;
 
 /** The table has a totals row if any of `columns` has a `total`. */
@@ -67,7 +67,7 @@ export function isNumeric(type: ColumnType): boolean {
 }
 
 export function formatCell({ format }: PrintContext, type: ColumnType, cell: Cell): string {
-  if (cell === null) return BLANK_CELL;
+  if (cell === null) return BLANK_TEXT;
   if (typeof cell === 'number') {
     return type === 'percent' ? format.formatPercent(cell) : format.formatNumber(cell);
   }

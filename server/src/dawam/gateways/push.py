@@ -61,7 +61,7 @@ class PushGateway(Protocol):
         """Accept `device` for later pushes, or raise `InvalidTokenError`."""
 
     async def send(self, device: Device, payload: PushPayload) -> None:
-        """Raise `InvalidTokenError` for a dead token. Any other exception is worth a retry."""
+        """Raise `InvalidTokenError` for an invalid token. Any other exception is retried."""
 
 
 class GorushPushGateway:

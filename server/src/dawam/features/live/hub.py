@@ -1,4 +1,4 @@
-"""Receives PostgreSQL notifications and hands their topics to this process's subscribers."""
+"""Receives PostgreSQL notifications and forwards their topics to this process's subscribers."""
 
 import asyncio
 from collections import defaultdict

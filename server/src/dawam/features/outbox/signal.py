@@ -1,4 +1,4 @@
-"""Tells the worker, after a request has committed, that the outbox has new jobs."""
+"""Signals the worker, after a request has committed, that the outbox has new jobs."""
 
 import asyncio
 import hashlib

@@ -53,7 +53,7 @@ async def get_managed_account(context: Context, staff_id: UUID) -> StaffAccount:
 
 
 async def publish_change(context: Context, staff_ids: Sequence[UUID]) -> None:
-    """Tell connected apps, and the worker, since the database may have queued mail."""
+    """Publish the staff topics, and signal the worker: the database may have queued mail."""
     schedule_worker_signal()
     await publish_topics(context, "staff", "audit", permission=Permission.READ_STAFF)
     await publish_topics(context, "me", "grades", staff_ids=staff_ids)

@@ -86,7 +86,7 @@ async def write_lessons(
     removed: Mapping[StoredLesson, date],
     added: Collection[NewLesson],
 ) -> None:
-    """End each `removed` lesson before its date, insert `added`, and tell those concerned."""
+    """End each `removed` lesson before its date, insert `added`, and notify the teachers."""
     if not added and not removed:
         return
     removed_rows = [{"id": stored.id, "first_date": day} for stored, day in removed.items()]

@@ -26,7 +26,7 @@ from dawam.features.visits.schemas import (
 
 
 async def publish_visit_change(context: Context, visit: Visit) -> None:
-    """Tell the managers, and the teacher only if `visit` is done."""
+    """Publish to the managers, and to the teacher only if `visit` is done."""
     teacher_ids = [visit.teacher_id] if visit.state is VisitState.DONE else None
     await publish_topics(
         context, "visits", "agenda", permission=Permission.MANAGE_VISITS, staff_ids=teacher_ids
