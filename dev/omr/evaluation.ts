@@ -14,7 +14,7 @@ import { rasterizePdf, withTemporaryDirectory } from './raster';
 import { resizePhoto } from './scanning';
 import { SAMPLE_SHEET, writeSheetPdf } from './sheetPdf';
 import { simulatePhoto } from './simulator';
-import { inventAnswers } from './students';
+import { generateAnswers } from './students';
 
 export interface PrintedSheet {
   code: SheetCode;
@@ -62,7 +62,7 @@ export async function createScan({ code, page }: PrintedSheet, seed: number, sev
   const random = createRandom(seed);
   const isHarsh = severity === 'harsh';
   const conditions = isHarsh ? createHarshConditions(random) : createTypicalConditions(random);
-  const { marks, expectedAnswers } = inventAnswers(code.questionCount, isHarsh, random);
+  const { marks, expectedAnswers } = generateAnswers(code.questionCount, isHarsh, random);
   const photo = await simulatePhoto(fillSheet(page, code, marks, random), conditions, random);
   return { jpeg: await resizePhoto(photo), expectedAnswers, conditions, marks };
 }

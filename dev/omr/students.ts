@@ -14,7 +14,7 @@ const DARK_DARKNESS = [0.55, 0.92] as const;
 const UNTIDY_SHAPES: MarkShape[] = ['fill', 'hatch', 'half', 'tick', 'cross'];
 
 /** An untidy student also ticks, crosses and half fills, presses unevenly and erases poorly. */
-export function inventAnswers(questionCount: number, isUntidy: boolean, random: Random) {
+export function generateAnswers(questionCount: number, isHarsh: boolean, random: Random) {
   const [minimum, maximum] = random.getBoolean(0.35) ? LIGHT_PENCIL_DARKNESS : DARK_DARKNESS;
   const pressure = random.getFloat(minimum, maximum);
   const usualShape = random.getBoolean(0.3) ? 'hatch' : 'fill';
@@ -23,11 +23,11 @@ export function inventAnswers(questionCount: number, isUntidy: boolean, random: 
   for (let questionIndex = 0; questionIndex < questionCount; questionIndex++) {
     const addMark = (optionIndex: number, shape: MarkShape, darkness: number) =>
       filled.marks.push({ questionIndex, optionIndex, shape, darkness });
-    const isUnusual = isUntidy && random.getBoolean(0.3);
+    const isUnusual = isHarsh && random.getBoolean(0.3);
     // Both marks of a double have one shape: a faint tick beside a fill reads as an erasure.
     const shape = isUnusual ? UNTIDY_SHAPES[random.getIndex(UNTIDY_SHAPES.length)]! : usualShape;
     const addAnswer = (optionIndex: number) => {
-      addMark(optionIndex, shape, pressure * random.getFloat(isUntidy ? 0.7 : 0.88, 1.08));
+      addMark(optionIndex, shape, pressure * random.getFloat(isHarsh ? 0.7 : 0.88, 1.08));
     };
     const option = random.getIndex(OPTION_COUNT);
     const otherOption = (option + 1 + random.getIndex(OPTION_COUNT - 1)) % OPTION_COUNT;
@@ -37,7 +37,7 @@ export function inventAnswers(questionCount: number, isUntidy: boolean, random: 
     if (!isBlank) addAnswer(option);
     if (isDouble) addAnswer(otherOption);
     else if (random.getBoolean(0.1)) {
-      addMark(otherOption, 'erasure', pressure * random.getFloat(0.08, isUntidy ? 0.38 : 0.25));
+      addMark(otherOption, 'erasure', pressure * random.getFloat(0.08, isHarsh ? 0.38 : 0.25));
     }
     filled.expectedAnswers.push(isBlank || isDouble ? null : option);
   }
