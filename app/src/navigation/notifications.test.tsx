@@ -114,7 +114,7 @@ test('Home warns of a denied permission and leads to the system settings', async
 
   fireEvent.press(screen.getByRole('button', { name: 'Turn on' }));
 
-  await waitFor(() => expect(screen.queryByText('Reminders are off')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Reminders are off')).not.toBeOnTheScreen());
   expect(openSettings).toHaveBeenCalled();
 });
 
@@ -124,7 +124,9 @@ test('Home leads to the exact alarm setting once', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Set up' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Set up' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Set up' })).not.toBeOnTheScreen(),
+  );
   const [action] = jest.mocked(startActivityAsync).mock.lastCall ?? [];
   expect(action).toBe('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
 });

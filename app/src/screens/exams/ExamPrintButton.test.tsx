@@ -13,7 +13,7 @@ async function saveAsPdf(storedExam = buildExam()) {
   const { adapters } = await renderScreen(<ExamPrintButton exam={buildExam()} />);
   await userEvent.press(screen.getByRole('button', { name: 'Print questions and sheets' }));
   await userEvent.press(await screen.findByRole('button', { name: 'Save as PDF' }));
-  await waitFor(() => expect(screen.queryByText('Save as PDF')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Save as PDF')).not.toBeOnTheScreen());
   return adapters.printer.sharePdf.mock.lastCall?.[0].html;
 }
 

@@ -38,7 +38,7 @@ test('marking all as read clears the unread marks and count', async () => {
   fireEvent.press(button);
 
   await screen.findByRole('button', { name: /^Your timetable changed/ });
-  await waitFor(() => expect(screen.queryByText('1 unread')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('1 unread')).not.toBeOnTheScreen());
 });
 
 test('a kind from a newer server asks for an update', async () => {
