@@ -6,8 +6,8 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: '../test-results',
   forbidOnly: Boolean(process.env.CI),
-  workers: 1,
-  // Each failure restarts the worker and seeds a new database, so a broken build stops early.
+  workers: 2,
+  // Each failure restarts the worker and its server, so a broken build stops early.
   maxFailures: process.env.CI ? 10 : 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },

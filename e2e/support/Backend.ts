@@ -1,29 +1,30 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { promisify } from 'node:util';
 
 import type { Schemas } from '../../app/src/services/api/types';
 import type { Tokens } from '../../app/src/store/session';
 import { generateMfaCode, getAccount, type AccountKey } from '../../dev/accounts';
 import { PYTHON_PATH, SERVER_DIRECTORY } from '../../dev/scripts/paths';
 import { findFreePort, isListening } from '../../dev/scripts/ports';
+import { generateDatabaseName, runDevCommand } from './devCommand';
 
 /** The server's clock starts at 08:40 in Riyadh on this Monday, during the third period. */
 export const TODAY = '2027-01-11';
-const START_TIME = `${TODAY}T08:40:00+03:00`;
+export const START_TIME = `${TODAY}T08:40:00+03:00`;
 const TOKEN_REUSE_DURATION_MS = 5 * 60_000;
 
-/** The real server, on a free port, with a demo database of its own. */
+/** The real server, on a free port, with its own copy of the demo database. */
 export class Backend {
   url = '';
-  private readonly databaseName = `dawam_e2e_${randomBytes(4).toString('hex')}`;
+  private readonly databaseName = generateDatabaseName();
   private readonly processes: ChildProcess[] = [];
   private readonly sessions = new Map<AccountKey, { tokens: Tokens; issuedAtMs: number }>();
 
   async start(): Promise<void> {
-    await this.runCommand('prepare', '--now', START_TIME);
+    const templateName = process.env.TEMPLATE_DATABASE_NAME;
+    if (!templateName) throw new Error('The global setup did not set TEMPLATE_DATABASE_NAME');
+    await runDevCommand(this.databaseName, 'copy', '--template', templateName, '--now', START_TIME);
     this.startProcess('worker');
     const port = await findFreePort();
     const apiProcess = this.startProcess('api', '--host', '127.0.0.1', '--port', String(port));
@@ -37,7 +38,7 @@ export class Backend {
 
   async stop(): Promise<void> {
     await Promise.all(this.processes.map((child) => child.kill('SIGKILL') && once(child, 'exit')));
-    await this.runCommand('drop');
+    await runDevCommand(this.databaseName, 'drop');
   }
 
   /** Signs in once per account, because the server accepts each MFA code only once. */
@@ -56,8 +57,8 @@ export class Backend {
   }
 
   /** Runs the operator CLI on this database and returns its output. */
-  async runOperatorCommand(...args: string[]): Promise<string> {
-    return (await this.runCommand('operator', '--', ...args)).stdout;
+  runOperatorCommand(...args: string[]): Promise<string> {
+    return runDevCommand(this.databaseName, 'operator', '--', ...args);
   }
 
   private async signIn(accountKey: AccountKey): Promise<Tokens> {
@@ -86,13 +87,6 @@ export class Backend {
     const text = await response.text();
     if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
     return (text ? JSON.parse(text) : undefined) as Body;
-  }
-
-  private runCommand(command: string, ...args: string[]) {
-    const pythonArgs = ['-m', 'dev', command, '--name', this.databaseName, ...args];
-    return promisify(execFile)(PYTHON_PATH, pythonArgs, {
-      cwd: SERVER_DIRECTORY,
-    });
   }
 
   private startProcess(...args: string[]): ChildProcess {

@@ -22,6 +22,7 @@ from dev.demo.seed import extend_demo_history, list_holiday_dates, seed_demo
 from dev.demo_time import find_demo_time
 from dev.environment import (
     Environment,
+    copy_environment,
     delete_environment,
     get_state_path,
     load_environment,
@@ -71,6 +72,20 @@ def prepare_environment(
     environment = create_environment(name, now) if is_new else resume_environment(name)
     save_environment(environment)
     print(json.dumps({"clock_offset_ms": environment.clock_offset // timedelta(milliseconds=1)}))
+
+
+@cli.command("copy")
+def prepare_copy(
+    name: NameOption,
+    template: Annotated[str, typer.Option(help="A prepared database with no open connection.")],
+    now: Annotated[
+        datetime, typer.Option(parser=datetime.fromisoformat, help="Start the copy at this time.")
+    ],
+) -> None:
+    """Copy a prepared database, which is faster than seeding another."""
+    environment = copy_environment(template, name)
+    environment.clock_offset = now - datetime.now(UTC)
+    save_environment(environment)
 
 
 @cli.command("api")

@@ -26,13 +26,13 @@ def has_database(name: str) -> bool:
         )
 
 
-def create_database(name: str) -> str:
+def create_database(name: str, template_name: str = "template0") -> str:
     """Create and migrate database `name` with its own runtime role, and return that role's URL."""
     role_name, password = f"{name}_runtime", secrets.token_hex(16)
-    create = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
+    create = sql.SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'")
     create_role = sql.SQL("CREATE ROLE {} LOGIN PASSWORD {} IN ROLE dawam_runtime")
     with psycopg.connect(POSTGRES_URL, autocommit=True) as connection:
-        connection.execute(create.format(sql.Identifier(name)))
+        connection.execute(create.format(sql.Identifier(name), sql.Identifier(template_name)))
         upgrade_database(build_database_url(name))
         connection.execute(create_role.format(sql.Identifier(role_name), password))
     return build_database_url(name, role_name, password)

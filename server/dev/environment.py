@@ -11,7 +11,7 @@ from pydantic import BaseModel, Field
 from dawam.core.settings import Settings
 from dawam.gateways import Gateways
 from dawam.gateways.media import DiskMediaGateway
-from dev.database import drop_database
+from dev.database import create_database, drop_database
 from dev.fakes import FakeMailGateway, FakePushGateway, OffsetClock
 
 STATE_ROOT = Path(__file__).parent.parent / ".dev"
@@ -61,6 +61,13 @@ def save_environment(environment: Environment) -> None:
     state_path = get_state_path(environment.name)
     state_path.parent.mkdir(parents=True, exist_ok=True)
     state_path.write_text(environment.model_dump_json())
+
+
+def copy_environment(template_name: str, name: str) -> Environment:
+    """Copy the database and media of `template_name`, and keep the secret that encrypts them."""
+    secret = load_environment(template_name).secret
+    shutil.copytree(STATE_ROOT / template_name, STATE_ROOT / name)
+    return Environment(name=name, database_url=create_database(name, template_name), secret=secret)
 
 
 def delete_environment(name: str) -> None:
