@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
-import { Overlay } from './Overlay';
+import { InlineOverlay, Overlay } from './Overlay';
+
+// An answer often closes or opens a sheet. iOS cannot dismiss or present one modal while it is
+// dismissing another, so there the dialog is not a modal. Android needs one for its back button.
+const DialogOverlay = Platform.OS === 'ios' ? InlineOverlay : Overlay;
 
 export interface ConfirmOptions {
   title: string;
@@ -28,7 +32,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
 
   return (
-    <Overlay label={title} onClose={() => onAnswer(false)}>
+    <DialogOverlay label={title} onClose={() => onAnswer(false)}>
       <View className="m-auto w-[88%] max-w-sm gap-2 rounded-hero border border-line bg-raised p-5">
         <Text role="heading" variant="heading" weight="bold">
           {title}
@@ -46,6 +50,6 @@ export function ConfirmDialog({
           onPress={() => onAnswer(false)}
         />
       </View>
-    </Overlay>
+    </DialogOverlay>
   );
 }

@@ -44,8 +44,8 @@ export function useConfirm() {
 }
 
 /**
- * Renders the dialog if it is the most recently mounted host. iOS presents a modal only from the
- * topmost one, so every BottomSheet mounts a host.
+ * Renders the dialog if it is the most recently mounted host. On iOS the dialog covers only its
+ * host's parent view, so every BottomSheet mounts a host.
  */
 export function ConfirmHost() {
   const hostId = useId();

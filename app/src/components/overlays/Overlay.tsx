@@ -1,5 +1,5 @@
-import { useContext, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useContext, useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemeProvider, useTheme } from '../../theme';
@@ -10,6 +10,37 @@ interface OverlayProps {
   label: string;
   onClose: () => void;
   children: ReactNode;
+}
+
+function Backdrop({ onPress }: { onPress: () => void }) {
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={onPress}
+      className="bg-backdrop"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** Covers its parent view like an Overlay, but presents no native modal. */
+export function InlineOverlay({ label, onClose, children }: OverlayProps) {
+  useEffect(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
+  return (
+    <View
+      aria-modal
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, { zIndex: 1 }]}
+    >
+      <Backdrop onPress={onClose} />
+      {children}
+    </View>
+  );
 }
 
 /** A modal with a dimmed backdrop, open while mounted. */
@@ -30,13 +61,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       <GestureHandlerRootView style={{ flex: 1 }}>
         <ThemeProvider role={role}>
           <PrivacyShield>
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              className="bg-backdrop"
-              style={StyleSheet.absoluteFill}
-            />
+            <Backdrop onPress={onClose} />
             {children}
           </PrivacyShield>
         </ThemeProvider>
