@@ -33,6 +33,7 @@ test('Android requests only the permissions in use', () => {
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
     'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 

@@ -40,12 +40,12 @@ const config: ExpoConfig = {
     // Push on Android needs the file of the operator's Firebase project.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // WRITE_EXTERNAL_STORAGE stays: below Android 10, expo-image-picker's camera requires it.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [
