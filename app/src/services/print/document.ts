@@ -26,8 +26,9 @@ export interface PrintJob {
 const DEFAULT_MARGIN_MM = 14;
 // File systems allow 255 bytes, and a character takes up to 4 in UTF-8.
 const MAX_FILE_STEM_LENGTH = 60;
+// expo-file-system leaves square brackets unescaped in a URI, which Android then rejects.
 const UNSAFE_FILE_NAME_CHARACTERS =
-  /[\s\x00-\x1f/\\:*?"<>|%#.\u200e\u200f\u202a-\u202e\u2066-\u2069]+/g;
+  /[\s\x00-\x1f/\\:*?"<>|%#.[\]\u200e\u200f\u202a-\u202e\u2066-\u2069]+/g;
 
 /** Returns `name` as a file name that every file system and share target accepts. */
 export function createFileName(name: string, extension: string): string {

@@ -32,6 +32,7 @@ describe('createFileName', () => {
   it.each([
     ['كشف 2/ب', 'كشف 2 ب.pdf'],
     ['../../notes', 'notes.pdf'],
+    ['Quiz [2]', 'Quiz 2.pdf'],
     ['???', 'Dawam.pdf'],
     ['م'.repeat(200), `${'م'.repeat(60)}.pdf`],
   ])('turns %s into a safe name', (name, expected) => {
