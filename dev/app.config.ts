@@ -10,7 +10,8 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
-  extra: { apiUrl: process.env.DAWAM_API_URL },
+  // Expo Go ignores I18nManager and takes the layout direction from these two fields.
+  extra: { apiUrl: process.env.DAWAM_API_URL, supportsRTL: true, forcesRTL: true },
 };
 
 export default config;
