@@ -63,7 +63,7 @@ async function sendBatch(queryClient: QueryClient, assessmentId: string, batch: 
 
 /** Sends the user's edits, except those that the server has refused. */
 export async function sendScoreEdits(queryClient: QueryClient, staffId: string): Promise<void> {
-  if (sendingClients.has(queryClient)) return;
+  if (sendingClients.has(queryClient) || useScoreEditStore.getState().edits.length === 0) return;
   sendingClients.add(queryClient);
   updateScoreEdits((edits) =>
     edits.map((edit) =>
