@@ -3,10 +3,11 @@ import { CameraView } from 'expo-camera';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { files } from '../../../test/fakes/expoFileSystem';
 import { camera, type CameraHandle } from './camera';
-import { photoPicker } from './photoPicker';
+import { photoPicker, type PhotoRequest } from './photoPicker';
 import { scanFiles } from './scanFiles';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/fakes/expoFileSystem'));
@@ -53,6 +54,15 @@ beforeEach(() => {
 });
 
 describe('photoPicker', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function pickPhoto(request: PhotoRequest) {
+    const result = photoPicker.pickPhoto(request);
+    await jest.runAllTimersAsync();
+    return result;
+  }
+
   function mockPickedImage(width: number, height: number) {
     const assets = [{ uri: 'file:///cache/1.heic', width, height }];
     jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
@@ -69,7 +79,7 @@ describe('photoPicker', () => {
   ] as const)('limits the longer side: %s, %i × %i', async (kind, width, height, expected) => {
     mockPickedImage(width, height);
 
-    await photoPicker.pickPhoto({ source: 'library', kind });
+    await pickPhoto({ source: 'library', kind });
 
     expect(context.resize).toHaveBeenCalledWith(expected);
   });
@@ -77,7 +87,7 @@ describe('photoPicker', () => {
   test('converts a small image to JPEG without enlarging it', async () => {
     mockPickedImage(800, 600);
 
-    const result = await photoPicker.pickPhoto({ source: 'library', kind: 'image' });
+    const result = await pickPhoto({ source: 'library', kind: 'image' });
 
     expect(result).toEqual({ status: 'picked', uri: JPEG_URI });
     expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
@@ -90,17 +100,27 @@ describe('photoPicker', () => {
   ] as const)('for kind %s, allowsEditing is %s', async (kind, allowsEditing) => {
     mockPickedImage(800, 600);
 
-    await photoPicker.pickPhoto({ source: 'library', kind });
+    await pickPhoto({ source: 'library', kind });
 
     expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
       expect.objectContaining({ allowsEditing }),
     );
   });
 
+  test('on iOS only, stays pending while the picker closes', async () => {
+    mockPickedImage(800, 600);
+    const onResolved = jest.fn();
+
+    void photoPicker.pickPhoto({ source: 'library', kind: 'image' }).then(onResolved);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(onResolved).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  });
+
   test('the library needs no permission', async () => {
     mockPickedImage(800, 600);
 
-    await photoPicker.pickPhoto({ source: 'library', kind: 'image' });
+    await pickPhoto({ source: 'library', kind: 'image' });
 
     expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   });
@@ -108,7 +128,7 @@ describe('photoPicker', () => {
   test('a denied permission does not launch the camera', async () => {
     mockCameraPermission(false);
 
-    const result = await photoPicker.pickPhoto({ source: 'camera', kind: 'image' });
+    const result = await pickPhoto({ source: 'camera', kind: 'image' });
 
     expect(result).toEqual({ status: 'denied' });
     expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
@@ -118,7 +138,7 @@ describe('photoPicker', () => {
     mockCameraPermission(true);
     jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValue({ canceled: true, assets: null });
 
-    const result = await photoPicker.pickPhoto({ source: 'camera', kind: 'image' });
+    const result = await pickPhoto({ source: 'camera', kind: 'image' });
 
     expect(result).toEqual({ status: 'cancelled' });
   });

@@ -5,7 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 export interface PhotoRequest {
   source: 'camera' | 'library';
@@ -23,6 +23,15 @@ export interface PhotoPicker {
 }
 
 const MAX_SIDE_BY_KIND = { portrait: 640, image: 2400 };
+const IOS_DISMISSAL_MS = 700;
+
+/**
+ * On iOS the picker resolves while it is still closing and reports no end of the animation.
+ * A sheet that closes before then stays presented and blocks the screen.
+ */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS));
+}
 
 /** Also converts HEIC, which the server does not read. */
 async function saveAsJpeg({ uri, width, height }: ImagePickerAsset, maxSide: number) {
@@ -43,7 +52,10 @@ export const photoPicker: PhotoPicker = {
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const { assets } = await launchPicker({ allowsEditing: kind === 'portrait', aspect: [1, 1] });
     if (!assets?.[0]) return { status: 'cancelled' };
-    const { uri } = await saveAsJpeg(assets[0], MAX_SIDE_BY_KIND[kind]);
+    const [{ uri }] = await Promise.all([
+      saveAsJpeg(assets[0], MAX_SIDE_BY_KIND[kind]),
+      waitForDismissal(),
+    ]);
     return { status: 'picked', uri };
   },
 
