@@ -62,7 +62,7 @@ test('prints only the chosen tables', async () => {
   const { adapters } = await renderScreen(<AttendanceReportScreen />);
 
   await pressButton('Print or save');
-  fireEvent(screen.getByRole('switch', { name: 'By day' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('By day'), 'valueChange', false);
   await pressButton('Print');
 
   await waitFor(() => expect(adapters.printer.print).toHaveBeenCalled());
