@@ -4,6 +4,7 @@ export * from './fieldRules';
 export * from './hijri';
 export { ARABIC_SECTIONS, type ClassIdentity } from './labelFormatter';
 export * from './qrCode';
+export * from './ratings';
 export * from './text';
 export * from './useDebouncedValue';
 export * from './useFormat';

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Avatar, Card, ProgressBar, Text } from '../../components';
 import type { Domain } from '../../hooks/selfEvaluation';
 import type { StatusTone } from '../../theme';
+import { MAX_RATING } from '../../utils';
 import { RatingChip } from './RatingChips';
-import { formatAverage, MAX_RATING } from './ratings';
+import { formatAverage } from './ratings';
 import { useRatingLabels } from './useRatingLabels';
 
 interface AverageBarProps {

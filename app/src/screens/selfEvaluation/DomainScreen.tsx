@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, QueryView, Screen, ScrollBody, SectionHeader, Text } from '../../components';
 import { useSelfEvaluation, type Standard } from '../../hooks/selfEvaluation';
+import { getRatingLevel, RATING_TONES } from '../../utils';
 import { SummarySkeleton } from '../plan/SummarySkeleton';
 import { useYearSubtitle } from '../plan/YearButton';
 import { CriterionCard } from './CriterionCard';
-import { formatAverage, RATING_TONES, roundRating } from './ratings';
+import { formatAverage } from './ratings';
 import { RatingSummaryCard } from './RatingSummaryCard';
 import { RemovedItemState } from './RemovedItemState';
 import { useRatingLabels } from './useRatingLabels';
@@ -21,7 +22,7 @@ function StandardHeader({ standard }: { standard: Standard }) {
       title={`${standard.code} ${getTitle(standard)}`}
       trailing={
         average !== null && (
-          <Chip tone={RATING_TONES[roundRating(average)]} label={formatAverage(average)} />
+          <Chip tone={RATING_TONES[getRatingLevel(average)]} label={formatAverage(average)} />
         )
       }
     />

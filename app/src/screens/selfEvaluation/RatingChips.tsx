@@ -3,14 +3,13 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, Text } from '../../components';
-import { isolateLtr } from '../../utils';
-import { RATING_TONES, roundRating } from './ratings';
+import { getRatingLevel, isolateLtr, RATING_TONES } from '../../utils';
 
 /** Names the level nearest to a rating or an average. */
 export function RatingChip({ rating }: { rating: number | null }) {
   const { t } = useTranslation();
   if (rating === null) return <Chip label={t('selfEvaluation.unrated')} />;
-  const level = roundRating(rating);
+  const level = getRatingLevel(rating);
   return <Chip tone={RATING_TONES[level]} label={t(`selfEvaluation.ratings.${level}`)} />;
 }
 
@@ -39,7 +38,7 @@ export function ChangeChip({ current, previous }: ChangeChipProps) {
 export function PreviousRating({ rating }: { rating: number | null }) {
   const { t } = useTranslation();
   if (rating === null) return null;
-  const value = t(`selfEvaluation.ratings.${roundRating(rating)}`);
+  const value = t(`selfEvaluation.ratings.${getRatingLevel(rating)}`);
 
   return (
     <Text variant="caption" tone="muted">

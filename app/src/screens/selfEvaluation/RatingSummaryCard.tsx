@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import { Card, ProgressBar, ProgressRing, Text } from '../../components';
 import type { Domain, SelfEvaluation } from '../../hooks/selfEvaluation';
+import { getRatingLevel, MAX_RATING } from '../../utils';
 import { ChangeChip } from './RatingChips';
-import { formatAverage, MAX_RATING, roundRating } from './ratings';
+import { formatAverage } from './ratings';
 
 export function RatingSummaryCard({ summary }: { summary: SelfEvaluation | Domain }) {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export function RatingSummaryCard({ summary }: { summary: SelfEvaluation | Domai
           <Text variant="display">
             {average === null
               ? t('selfEvaluation.unrated')
-              : t(`selfEvaluation.ratings.${roundRating(average)}`)}
+              : t(`selfEvaluation.ratings.${getRatingLevel(average)}`)}
           </Text>
           <ChangeChip current={average} previous={summary.previous_average_rating} />
         </View>

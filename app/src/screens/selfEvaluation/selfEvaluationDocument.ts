@@ -8,16 +8,16 @@ import {
   type PrintContext,
   type PrintDocument,
 } from '../../services/print';
-import { BLANK_TEXT } from '../../utils';
+import { BLANK_TEXT, getItemTitle, getRatingLevel, MAX_RATING } from '../../utils';
 import { PROGRESS_STYLES, renderBar, renderFigures } from '../plan/printedProgress';
-import { formatAverage, getNodeTitle, MAX_RATING, roundRating } from './ratings';
+import { formatAverage } from './ratings';
 
 const STYLES = `${PROGRESS_STYLES}
   h3 { margin: 3mm 0 1.5mm; font-size: 11pt; break-after: avoid; }
 `;
 
 function formatLevel({ t }: PrintContext, rating: number | null): string {
-  return rating === null ? BLANK_TEXT : t(`selfEvaluation.ratings.${roundRating(rating)}`);
+  return rating === null ? BLANK_TEXT : t(`selfEvaluation.ratings.${getRatingLevel(rating)}`);
 }
 
 function formatRatedCount({ t }: PrintContext, summary: SelfEvaluation | Domain): string {
@@ -28,7 +28,7 @@ function createDomainColumns(context: PrintContext): Column<Domain>[] {
   const { t, language } = context;
   const figureColumn = { widthMm: 29, isCentered: true };
   return [
-    { title: t('selfEvaluation.levels.domain'), getCell: (row) => getNodeTitle(row, language) },
+    { title: t('selfEvaluation.levels.domain'), getCell: (row) => getItemTitle(row, language) },
     {
       ...figureColumn,
       title: t('selfEvaluation.print.average'),
@@ -64,7 +64,7 @@ function createCriterionColumns(context: PrintContext): Column<Criterion>[] {
   });
   return [
     { title: t('selfEvaluation.print.code'), widthMm: 14, getCell: ({ code }) => code },
-    { title: t('selfEvaluation.levels.criterion'), getCell: (row) => getNodeTitle(row, language) },
+    { title: t('selfEvaluation.levels.criterion'), getCell: (row) => getItemTitle(row, language) },
     createRatingColumn(t('selfEvaluation.rating'), 'rating'),
     createRatingColumn(t('selfEvaluation.previousYear'), 'previous_rating'),
   ];
@@ -93,7 +93,7 @@ export function buildSelfEvaluationDocument(
   const detailColumns = [...columns, createEvidenceColumn(context)];
 
   const renderTitle = (node: FrameworkNode) =>
-    html`${node.code} <bdi>${getNodeTitle(node, language)}</bdi>`;
+    html`${node.code} <bdi>${getItemTitle(node, language)}</bdi>`;
   const renderDomain = (domain: Domain) => html`
     <h2>${renderTitle(domain)}</h2>
     ${domain.standards.map(

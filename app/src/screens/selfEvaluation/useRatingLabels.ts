@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import type { FrameworkNode } from '../../hooks/selfEvaluation';
-import { getNodeTitle, RATING_TONES, RATINGS } from './ratings';
+import { getItemTitle, RATING_LEVELS, RATING_TONES } from '../../utils';
 
 export function useRatingLabels() {
   const { t, i18n } = useTranslation();
 
   return {
-    getTitle: (node: FrameworkNode) => getNodeTitle(node, i18n.language),
-    ratingOptions: RATINGS.map((rating) => ({
+    getTitle: (node: FrameworkNode) => getItemTitle(node, i18n.language),
+    ratingOptions: RATING_LEVELS.map((rating) => ({
       value: rating as number,
       label: `${rating}\n${t(`selfEvaluation.ratings.${rating}`)}`,
       tone: RATING_TONES[rating],

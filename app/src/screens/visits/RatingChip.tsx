@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components';
 import type { Rating } from '../../hooks/visits';
-import { RATING_TONES } from './rubric';
+import { RATING_TONES } from '../../utils';
 
 export function RatingChip({ rating }: { rating: Rating }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { SegmentedControl, Text, type Option } from '../../components';
 import type { Rating, RubricItem } from '../../hooks/visits';
 import type { VisitDraft } from '../../store/visitDrafts';
+import { getItemTitle, RATING_LEVELS, RATING_TONES } from '../../utils';
 import { RatingChip } from './RatingChip';
-import { getRubricTitle, RATING_LEVELS, RATING_TONES } from './rubric';
 
 interface RatingRowProps {
   item: RubricItem;
@@ -17,7 +17,7 @@ interface RatingRowProps {
 /** Memoised, so that typing a note does not render the rubric again. */
 export const RatingRow = memo(function RatingRow({ item, rating, onEdit }: RatingRowProps) {
   const { t, i18n } = useTranslation();
-  const title = getRubricTitle(item, i18n.language);
+  const title = getItemTitle(item, i18n.language);
   const options: Option<Rating>[] = [
     ...RATING_LEVELS.map((value) => ({ value, label: String(value), tone: RATING_TONES[value] })),
     { value: 'not_observed', label: t('visits.editor.notObserved') },

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Icon, ListCard, Text, TextField, Touchable, useConfirm } from '../../components';
-import { getRubricTitle } from './rubric';
+import { getItemTitle } from '../../utils';
 import { createRubricItem, itemSchema, MAX_ITEM_COUNT, type RubricControl } from './rubricForm';
 
 const EMPTY_ITEM = { id: '', title: '', english_title: '' };
@@ -35,7 +35,7 @@ function TitleFields({ control, name, kind, onRemove }: TitleFieldsProps) {
   const label = t(`visits.rubric.${kind}.remove`);
 
   async function confirmRemoval() {
-    const message = getRubricTitle(value, i18n.language);
+    const message = getItemTitle(value, i18n.language);
     if (await confirm({ title: label, message, isDestructive: true })) onRemove?.();
   }
 
@@ -51,7 +51,7 @@ function TitleFields({ control, name, kind, onRemove }: TitleFieldsProps) {
           tone={kind === 'section' ? 'accent' : 'foreground'}
           className="flex-1"
         >
-          {getRubricTitle(value, i18n.language) || t(`visits.rubric.${kind}.untitled`)}
+          {getItemTitle(value, i18n.language) || t(`visits.rubric.${kind}.untitled`)}
         </Text>
         <Icon icon={isOpen ? ChevronUp : Pencil} tone="muted" size={18} />
       </Touchable>

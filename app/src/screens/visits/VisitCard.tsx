@@ -8,8 +8,7 @@ import { Avatar, Card, Chip, IconLabel, ListRow } from '../../components';
 import { useProfile } from '../../hooks/profile';
 import { useVisitDraft } from '../../hooks/visitDrafts';
 import type { VisitSummary } from '../../hooks/visits';
-import { useFormat, useToday } from '../../utils';
-import { getRatingLevel, MAX_RATING, RATING_TONES } from './rubric';
+import { getRatingLevel, MAX_RATING, RATING_TONES, useFormat, useToday } from '../../utils';
 
 const STATUS_TONES = {
   unsent: 'warning',

@@ -17,10 +17,10 @@ import {
 } from '../../components';
 import { useVisitAutosave } from '../../hooks/visitDrafts';
 import type { Visit } from '../../hooks/visits';
-import { NOTE_MAX_LENGTH } from '../../utils';
+import { getItemTitle, NOTE_MAX_LENGTH } from '../../utils';
 import { DeleteVisitButton } from './DeleteVisitButton';
 import { RatingRow } from './RatingRow';
-import { countRatedItems, getRubricTitle, NOTE_FIELDS } from './rubric';
+import { countRatedItems, NOTE_FIELDS } from './rubric';
 import { VisitFooter } from './VisitFooter';
 import { VisitHeader } from './VisitHeader';
 
@@ -58,7 +58,7 @@ export function VisitEditor({ storedVisit }: { storedVisit: Visit }) {
         {visit.rubric.map((section) => (
           <Fragment key={section.id}>
             <SectionHeader
-              title={getRubricTitle(section, i18n.language)}
+              title={getItemTitle(section, i18n.language)}
               trailing={
                 <Text variant="caption" tone="accent">
                   {t('common.countOfTotal', {

@@ -7,10 +7,10 @@ import { Button, Card, Icon, ListCard, ProgressBar, ScrollBody, Text } from '../
 import { useProfile } from '../../hooks/profile';
 import { useVisitDraft } from '../../hooks/visitDrafts';
 import type { Visit } from '../../hooks/visits';
-import { useFormat } from '../../utils';
+import { getItemTitle, getRatingLevel, MAX_RATING, RATING_TONES, useFormat } from '../../utils';
 import { DeleteVisitButton } from './DeleteVisitButton';
 import { RatingChip } from './RatingChip';
-import { getRatingLevel, getRubricTitle, MAX_RATING, NOTE_FIELDS, RATING_TONES } from './rubric';
+import { NOTE_FIELDS } from './rubric';
 import { VisitHeader } from './VisitHeader';
 
 const NOTE_STYLES = {
@@ -40,7 +40,7 @@ function UnsentEditsCard({ visitId }: { visitId: string }) {
 function SectionCard({ visit, section }: { visit: Visit; section: Visit['rubric'][number] }) {
   const { t, i18n } = useTranslation();
   const { formatNumber } = useFormat();
-  const title = getRubricTitle(section, i18n.language);
+  const title = getItemTitle(section, i18n.language);
   const average = visit.section_averages[section.id];
 
   return (
@@ -66,7 +66,7 @@ function SectionCard({ visit, section }: { visit: Visit; section: Visit['rubric'
       </View>
       {section.items.map((item) => (
         <View key={item.id} className="flex-row items-center gap-3 py-2.5">
-          <Text className="flex-1">{getRubricTitle(item, i18n.language)}</Text>
+          <Text className="flex-1">{getItemTitle(item, i18n.language)}</Text>
           <RatingChip rating={visit.ratings[item.id] ?? 'not_observed'} />
         </View>
       ))}

@@ -8,8 +8,8 @@ import {
   type PrintDocument,
 } from '../../services/print';
 import { printColors } from '../../theme/printColors';
-import { BLANK_TEXT } from '../../utils';
-import { getRatingLevel, getRubricTitle, MAX_RATING, NOTE_FIELDS } from './rubric';
+import { BLANK_TEXT, getItemTitle, getRatingLevel, MAX_RATING } from '../../utils';
+import { NOTE_FIELDS } from './rubric';
 
 // Compact rows keep the default rubric and a few lines of notes on one page.
 const STYLES = `
@@ -31,14 +31,14 @@ function renderSection(context: PrintContext, visit: Visit, section: Visit['rubr
   const rows = section.items.map((item) => {
     const rating = visit.ratings[item.id] ?? 'not_observed';
     return html`<tr>
-      <td><bdi>${getRubricTitle(item, language)}</bdi></td>
+      <td><bdi>${getItemTitle(item, language)}</bdi></td>
       <td class="center">${rating === 'not_observed' ? BLANK_TEXT : rating}</td>
       <td class="center">${t(`visits.ratings.${rating}`)}</td>
     </tr>`;
   });
   return html`<tbody>
     <tr>
-      <th><bdi>${getRubricTitle(section, language)}</bdi></th>
+      <th><bdi>${getItemTitle(section, language)}</bdi></th>
       <th class="center" colspan="2">
         ${formatAverage(context, visit.section_averages[section.id])}
       </th>

@@ -1,7 +1,8 @@
 import type { SelfEvaluation } from '../../../hooks/selfEvaluation';
 import type { PrintContext } from '../../../services/print';
 import { createSumColumn, createTable, type Report } from '../../../services/reports/model';
-import { formatAverage, getNodeTitle, MAX_RATING } from '../../selfEvaluation/ratings';
+import { getItemTitle, MAX_RATING } from '../../../utils';
+import { formatAverage } from '../../selfEvaluation/ratings';
 
 export function buildSelfEvaluationReport(
   { t, language }: PrintContext,
@@ -35,7 +36,7 @@ export function buildSelfEvaluationReport(
         [
           {
             title: domainTitle,
-            getCell: (row) => getNodeTitle(row, language),
+            getCell: (row) => getItemTitle(row, language),
             total: t('reports.groups.school'),
           },
           {
@@ -59,12 +60,12 @@ export function buildSelfEvaluationReport(
         [
           {
             title: t('selfEvaluation.levels.criterion'),
-            getCell: (row) => getNodeTitle(row, language),
+            getCell: (row) => getItemTitle(row, language),
           },
           { title: t('selfEvaluation.rating'), type: 'number', getCell: (row) => row.rating },
           { title: previousTitle, type: 'number', getCell: (row) => row.previous_rating },
           { title: t('selfEvaluation.print.code'), getCell: (row) => row.code },
-          { title: domainTitle, getCell: (row) => getNodeTitle(row.domain, language) },
+          { title: domainTitle, getCell: (row) => getItemTitle(row.domain, language) },
           { title: t('selfEvaluation.evidence.title'), getCell: (row) => row.evidence },
         ],
         criteria,
