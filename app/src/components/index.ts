@@ -52,6 +52,7 @@ export { BottomPaddingContext, Screen } from './layout/Screen';
 export { ScrollBody } from './layout/ScrollBody';
 export { SectionHeader } from './layout/SectionHeader';
 export { TabBar } from './layout/TabBar';
+export { useIsCompact } from './layout/useIsCompact';
 export { useRefreshControl } from './layout/useRefreshControl';
 export { BottomSheet } from './overlays/BottomSheet';
 export { useConfirm } from './overlays/ConfirmProvider';

@@ -35,20 +35,23 @@ export function Banner({
   return (
     <Card tone={tone} padding="none" className="min-h-11 flex-row items-center gap-3 px-4 py-2">
       <Icon icon={icon} tone={tone} />
-      <View
-        accessible
-        role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
-        className="flex-1"
-      >
-        {title ? <Text variant="label">{title}</Text> : null}
-        {message ? (
-          <Text variant="caption" tone={title ? 'muted' : 'foreground'}>
-            {message}
-          </Text>
-        ) : null}
+      {/* An action that leaves the text less than its basis wraps below it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <View
+          accessible
+          role={tone === 'danger' ? 'alert' : 'status'}
+          aria-live="polite"
+          className="grow basis-3/5"
+        >
+          {title ? <Text variant="label">{title}</Text> : null}
+          {message ? (
+            <Text variant="caption" tone={title ? 'muted' : 'foreground'}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        {action && <Button {...action} size="small" className="max-w-full" />}
       </View>
-      {action && <Button {...action} size="small" className="max-w-[45%]" />}
     </Card>
   );
 }

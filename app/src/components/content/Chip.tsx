@@ -19,7 +19,7 @@ export function Chip({ label, tone, icon, className = '' }: ChipProps) {
 
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-0.5 ${className}`}
+      className={`max-w-full flex-row items-center gap-1 rounded-control px-2.5 py-0.5 ${className}`}
       style={{ backgroundColor: tone ? applyAlpha(getToneColor(tone), 0.14) : colors.control }}
     >
       {icon && <Icon icon={icon} tone={contentTone} size={14} />}
@@ -27,7 +27,7 @@ export function Chip({ label, tone, icon, className = '' }: ChipProps) {
         variant="caption"
         weight="semibold"
         tone={contentTone}
-        numberOfLines={1}
+        numberOfLines={2}
         className="shrink"
       >
         {label}

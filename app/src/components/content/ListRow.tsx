@@ -35,17 +35,20 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="label" numberOfLines={4}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={3}>
-            {subtitle}
+      {/* Trailing content that leaves the text less than its basis wraps below it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="grow basis-1/2">
+          <Text variant="label" numberOfLines={4}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" tone="muted" numberOfLines={5}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ? <View className="max-w-full items-end">{trailing}</View> : null}
       </View>
-      {trailing ? <View className="max-w-[50%] items-end">{trailing}</View> : null}
       {hasChevron && <Icon icon={ChevronRight} tone="muted" size={18} mirrored />}
     </>
   );

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { StatusTone } from '../../theme';
 import { Card } from '../layout/Card';
+import { useIsCompact } from '../layout/useIsCompact';
 import { Icon, type IconComponent } from './Icon';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
@@ -28,8 +29,10 @@ export function MetricTile({
   progress,
   onPress,
 }: MetricTileProps) {
+  const isCompact = useIsCompact();
+
   return (
-    <Card padding="none" onPress={onPress} className="flex-1 px-4 py-3">
+    <Card padding="none" onPress={onPress} className={`flex-1 py-3 ${isCompact ? 'px-3' : 'px-4'}`}>
       <View className="flex-row items-start gap-2">
         <Text variant="caption" tone="muted" className="flex-1">
           {label}
@@ -37,7 +40,7 @@ export function MetricTile({
         {icon && <Icon icon={icon} tone={tone} />}
       </View>
       <View className="grow flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="display">{value}</Text>
+        <Text variant={isCompact ? 'title' : 'display'}>{value}</Text>
         {detail ? (
           <Text variant="caption" tone="muted">
             {detail}

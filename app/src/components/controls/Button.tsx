@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../theme';
 import { Icon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
+import { useIsCompact } from '../layout/useIsCompact';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -49,6 +50,7 @@ export function Button({
 }: ButtonProps) {
   const { getToneColor } = useTheme();
   const { tone } = VARIANTS[variant];
+  const { textVariant } = SIZES[useIsCompact() ? 'small' : size];
 
   return (
     <Touchable
@@ -64,7 +66,7 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} tone={tone} />
       )}
-      <Text variant={SIZES[size].textVariant} tone={tone} align="center" className="shrink">
+      <Text variant={textVariant} tone={tone} align="center" className="shrink">
         {label}
       </Text>
     </Touchable>

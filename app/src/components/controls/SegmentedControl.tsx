@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { colors, useTheme } from '../../theme';
 import { Text } from '../content/Text';
+import { useIsCompact } from '../layout/useIsCompact';
 import type { OptionValue, SingleChoiceProps } from './option';
 import { RadioButton } from './RadioButton';
 
@@ -20,9 +21,15 @@ export function SegmentedControl<Value extends OptionValue>({
   disabled,
 }: SegmentedControlProps<Value>) {
   const { getToneColor } = useTheme();
+  // Equal widths would split long labels, so compact segments fit their labels and wrap.
+  const widthClassName = useIsCompact() ? 'min-w-11 max-w-full grow' : 'flex-1';
 
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-card">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-control bg-card"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -32,7 +39,7 @@ export function SegmentedControl<Value extends OptionValue>({
             isSelected={isSelected}
             onSelect={onChange}
             disabled={disabled}
-            className="min-h-11 flex-1 justify-center rounded-control px-1"
+            className={`min-h-11 justify-center rounded-control px-1 ${widthClassName}`}
             style={{
               backgroundColor: isSelected
                 ? getToneColor(option.tone ?? 'accent')

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
+import { useIsCompact } from './useIsCompact';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -35,6 +36,7 @@ function useGoBack(): (() => void) | undefined {
 
 export function ScreenHeader({ title, subtitle, leading, actions, onBack }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const goBack = useGoBack();
   const backAction = onBack ?? goBack;
   if (!title && !backAction && !actions) return null;
@@ -53,7 +55,13 @@ export function ScreenHeader({ title, subtitle, leading, actions, onBack }: Scre
       )}
       <View className="flex-1">
         {title ? (
-          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+          <Text
+            role="heading"
+            variant={isCompact ? 'heading' : 'title'}
+            weight="bold"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+          >
             {title}
           </Text>
         ) : null}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { colors } from '../../theme';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
+import { useIsCompact } from './useIsCompact';
 
 const TAB_BAR_HEIGHT = 66;
 const MIN_BOTTOM_OFFSET = 12;
@@ -15,6 +16,9 @@ export function getTabBarClearance(bottomInset: number): number {
 
 /** Reads each route's `title` and `tabBarIcon` options. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  // Equal widths would truncate long titles in a compact layout.
+  const widthClassName = useIsCompact() ? 'min-w-11 shrink grow' : 'flex-1';
+
   return (
     <View
       role="tablist"
@@ -41,7 +45,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             aria-label={title}
             aria-selected={focused}
             onPress={openTab}
-            className={`flex-1 items-center justify-center rounded-full pt-0.5 ${focused ? 'bg-accent' : 'bg-transparent'}`}
+            className={`items-center justify-center rounded-full pt-0.5 ${widthClassName} ${focused ? 'bg-accent' : 'bg-transparent'}`}
           >
             <View aria-hidden>
               {tabBarIcon?.({ focused, color: focused ? colors.inverse : colors.muted, size: 20 })}

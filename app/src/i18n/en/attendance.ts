@@ -23,12 +23,12 @@ export const attendance = {
     add: 'Record an excuse',
     edit: 'Excuse details',
     views: {
-      current: 'Current and coming',
+      current: 'Current and upcoming',
       finished: 'Finished',
     },
     statuses: {
       active: 'Active',
-      upcoming: 'Coming',
+      upcoming: 'Upcoming',
       finished: 'Finished',
     },
     emptyTitles: {
@@ -47,7 +47,7 @@ export const attendance = {
       activity: 'School activity',
     },
     explanation:
-      'In past lessons only absences become excused. In coming lessons the student shows as excused.',
+      'In past lessons only absences become excused. In upcoming lessons the student shows as excused.',
     endsBeforeStart: 'The last day cannot be before the first',
     tooLong: 'An excuse can last {{limit}} days at most',
     cancel: 'Cancel the excuse',

@@ -52,11 +52,12 @@ export function AbsenceAlertCard({ alert }: { alert: Schemas['AbsenceAlert'] }) 
           </Text>
         </View>
       </View>
-      <View className="flex-row gap-2">
-        <Button {...caseAction} variant="secondary" size="small" className="flex-1" />
+      <View className="flex-row flex-wrap gap-2">
+        <Button {...caseAction} variant="secondary" size="small" className="grow" />
         <Button
           variant="secondary"
           size="small"
+          className="grow"
           label={t('counsellorHome.alerts.followUp')}
           disabled={!useIsOnline() || recordFollowUp.isPending}
           onPress={confirmFollowUp}

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { CountBadge } from '../../components';
 import { useProfile } from '../../hooks/profile';
 import { useTimetable } from '../../hooks/timetable';
@@ -13,5 +15,10 @@ export function CoverTabBadge() {
     (lesson) => findUnacknowledgedCoverId(lesson, staffId, now) ?? [],
   );
 
-  return <CountBadge count={new Set(coverIds).size} />;
+  // The offset keeps the badge from covering the tab's icon.
+  return (
+    <View className="absolute -end-2 top-0.5 h-5 w-8">
+      <CountBadge count={new Set(coverIds).size} />
+    </View>
+  );
 }

@@ -26,7 +26,7 @@ function Distribution({ bands }: { bands: Schemas['ScoreBand'][] }) {
         const label = isolateLtr(`${from_percent}–${to_percent === 100 ? 100 : to_percent - 1}%`);
         return (
           <View key={from_percent} className="flex-row items-center gap-3">
-            <Text variant="caption" tone="muted" className="w-1/4">
+            <Text variant="caption" tone="muted" className="w-1/3">
               {label}
             </Text>
             <View className="flex-1">

@@ -12,12 +12,14 @@ import {
   ScrollBody,
   SectionHeader,
   Text,
+  useIsCompact,
 } from '../../components';
 import { useProfile } from '../../hooks/profile';
 import { listPermittedReports, REPORT_GROUPS } from './catalogue';
 
 export function ReportsScreen() {
   const { t } = useTranslation();
+  const basisClassName = useIsCompact() ? 'basis-full' : 'basis-2/5';
   const navigation = useNavigation();
   const reports = listPermittedReports(useProfile());
   const groups = REPORT_GROUPS.filter((group) => reports.some((report) => report.group === group));
@@ -42,7 +44,7 @@ export function ReportsScreen() {
                 .map(({ name, route, icon, tone }) => (
                   <Card
                     key={name}
-                    className="grow basis-2/5 gap-1"
+                    className={`grow gap-1 ${basisClassName}`}
                     accessibilityLabel={t(`reports.${name}.title`)}
                     onPress={() => navigation.navigate(route)}
                   >

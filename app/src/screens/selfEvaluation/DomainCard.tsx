@@ -18,7 +18,7 @@ interface AverageBarProps {
 function AverageBar({ label, average, tone }: AverageBarProps) {
   return (
     <View className="flex-row items-center gap-3">
-      <Text variant="caption" tone="muted" className="w-[30%]">
+      <Text variant="caption" tone="muted" className="w-2/5">
         {label}
       </Text>
       <View className="flex-1">
@@ -45,9 +45,9 @@ export function DomainCard({ domain, yearName, previousYearName, onPress }: Doma
 
   return (
     <Card onPress={onPress} className="gap-1.5">
-      <View className="mb-1 flex-row items-center gap-3">
+      <View className="mb-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <Avatar text={domain.code} />
-        <View className="flex-1">
+        <View className="grow basis-[45%]">
           <Text variant="heading">{getTitle(domain)}</Text>
           <Text variant="caption" tone="muted">
             {t('selfEvaluation.ratedCount', { value, total })}

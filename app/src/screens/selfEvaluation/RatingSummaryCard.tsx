@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, ProgressBar, ProgressRing, Text } from '../../components';
+import { Card, ProgressBar, ProgressRing, Text, useIsCompact } from '../../components';
 import type { Domain, SelfEvaluation } from '../../hooks/selfEvaluation';
 import { getRatingLevel, MAX_RATING } from '../../utils';
 import { ChangeChip } from './RatingChips';
@@ -9,6 +9,7 @@ import { formatAverage } from './ratings';
 
 export function RatingSummaryCard({ summary }: { summary: SelfEvaluation | Domain }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { average_rating: average, rated_count, criterion_count } = summary;
   const ratedText = t('selfEvaluation.ratedCount', { value: rated_count, total: criterion_count });
 
@@ -19,7 +20,7 @@ export function RatingSummaryCard({ summary }: { summary: SelfEvaluation | Domai
           <Text variant="caption" tone="muted">
             {t('selfEvaluation.internalEstimate')}
           </Text>
-          <Text variant="display">
+          <Text variant={isCompact ? 'heading' : 'display'} weight="bold">
             {average === null
               ? t('selfEvaluation.unrated')
               : t(`selfEvaluation.ratings.${getRatingLevel(average)}`)}

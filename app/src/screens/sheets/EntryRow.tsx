@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Card, useHaptics } from '../../components';
+import { Card, useHaptics, useIsCompact } from '../../components';
 import type { OpenPass } from '../../hooks/passes';
 import { useSheetQueue } from '../../hooks/sheetQueue';
 import { useEntryMarks } from '../../hooks/sheets';
@@ -20,9 +20,6 @@ interface EntryRowProps {
   onOpenActions: (entry: Schemas['Entry']) => void;
 }
 
-/** Below this width, measured at font scale 1, four attendance labels need a line of their own. */
-const MIN_TWO_LINE_WIDTH = 350;
-
 /** Subscribes to its own student's queued edits, so a tap re-renders no other row. */
 export const EntryRow = memo(function EntryRow({
   sheetId,
@@ -33,11 +30,11 @@ export const EntryRow = memo(function EntryRow({
   onOpenActions,
 }: EntryRowProps) {
   const haptics = useHaptics();
-  const { width, fontScale } = useWindowDimensions();
   const { enqueue } = useSheetQueue();
   const marks = useEntryMarks(sheetId, entry);
   const buttonProps = { studentName: entry.full_name, disabled: !isEditable };
-  const isNarrow = width / fontScale < MIN_TWO_LINE_WIDTH;
+  // The four attendance labels need a line of their own in a compact layout.
+  const isNarrow = useIsCompact();
 
   function recordChange(change: MarkChange) {
     haptics.select();
