@@ -27,7 +27,7 @@ export function Chip({ label, tone, icon, className = '' }: ChipProps) {
         variant="caption"
         weight="semibold"
         tone={contentTone}
-        numberOfLines={2}
+        numberOfLines={3}
         className="shrink"
       >
         {label}

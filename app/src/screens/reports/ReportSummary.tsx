@@ -36,7 +36,7 @@ export function ReportSummary({ report }: { report: Report }) {
           {others.map(({ label, value, tone }) => (
             <View
               key={label}
-              className={`grow rounded-control bg-inset p-2 ${others.length > 3 ? 'basis-2/5' : 'basis-1/4'}`}
+              className={`grow rounded-control bg-inset px-1 py-2 ${others.length > 3 ? 'basis-2/5' : 'basis-1/4'}`}
             >
               <Text variant="title" tone={tone} align="center">
                 {value}
