@@ -31,7 +31,6 @@ const finishedStatus: Schemas['AttendanceReportStatus'] = {
 };
 const pendingStatus = { job_id: 'job-1', state: 'pending', progress: 0.4, report: null } as const;
 
-
 test('the hub lists only the reports that the user may read', async () => {
   await renderScreen(<ReportsScreen />, {
     profile: buildProfile({ permissions: ['read_sheets'] }),
