@@ -48,7 +48,7 @@ export function PickerButton({
         className="min-h-[50px] flex-1 flex-row items-center gap-3 px-4 py-2"
       >
         {icon && <Icon icon={icon} tone="muted" />}
-        <Text tone={valueText ? 'foreground' : 'muted'} numberOfLines={2} className="flex-1">
+        <Text tone={valueText ? 'foreground' : 'muted'} numberOfLines={3} className="flex-1">
           {valueText || (placeholder ?? t('common.actions.choose'))}
         </Text>
         {!isClearable && <Icon icon={ChevronDown} tone="muted" size={18} />}

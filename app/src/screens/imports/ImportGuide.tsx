@@ -14,6 +14,7 @@ import {
   Text,
   useIsOnline,
   useToast,
+  useIsCompact,
 } from '../../components';
 import { fetchImportTemplate, type ImportKind } from '../../hooks/imports';
 import { useShareDownload } from '../../hooks/printing';
@@ -32,6 +33,7 @@ export function ImportGuide({ kind }: { kind: ImportKind }) {
   const toast = useToast();
   const language = useLanguage();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
   const download = useShareDownload();
 
   function shareTemplate() {
@@ -64,7 +66,7 @@ export function ImportGuide({ kind }: { kind: ImportKind }) {
           subtitle={t(`imports.guide.${kind}.sourceHint`)}
         />
         <ListRow
-          leading={<Avatar icon={Download} tone="info" />}
+          leading={!isCompact && <Avatar icon={Download} tone="info" />}
           title={t('imports.guide.template')}
           subtitle={t('imports.guide.templateHint')}
           action={
