@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Button, Card, Text, useIsOnline } from '../../components';
+import { Avatar, Button, Card, Text, useIsCompact, useIsOnline } from '../../components';
 import type { PlannedCover } from '../../hooks/covers';
 import { getFirstName, useFormat } from '../../utils';
 import { useCoverLabels } from './useCoverLabels';
@@ -16,6 +16,7 @@ interface CoverCardProps {
 
 export function CoverCard({ cover, isEnded, onChange }: CoverCardProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const isOnline = useIsOnline();
   const { formatList } = useFormat();
   const { formatTitle, formatSubjects, formatTeacher } = useCoverLabels();
@@ -41,7 +42,7 @@ export function CoverCard({ cover, isEnded, onChange }: CoverCardProps) {
         </Text>
       </View>
       <View className="flex-row items-center gap-3">
-        <Avatar name={status.teacherName} icon={status.icon} tone={status.tone} />
+        {!isCompact && <Avatar name={status.teacherName} icon={status.icon} tone={status.tone} />}
         <View className="flex-1">
           <Text variant="label" tone={status.tone}>
             {status.title}
