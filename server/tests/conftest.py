@@ -53,7 +53,10 @@ def factory(database_name, settings, client, clock):
         create_owner_engine(build_database_url(database_name)).connect() as connection,
         Session(connection, expire_on_commit=False) as session,
     ):
-        yield Factory(session, settings, client, clock)
+        factory = Factory(session, settings, client, clock)
+        # The worker serves every school, so it would run the jobs that earlier tests left.
+        factory.run_sql("DELETE FROM outbox_job WHERE state = 'pending'")
+        yield factory
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 """Arranges rows as the schema owner, and acts as a user through the API or the runtime role."""
 
 import secrets
+from contextlib import contextmanager
 from datetime import UTC, date, datetime, time, timedelta
 from functools import partialmethod
 from zoneinfo import ZoneInfo
@@ -81,15 +82,20 @@ class SignedInUser:
     patch = partialmethod(send_request, "PATCH")
     delete = partialmethod(send_request, "DELETE")
 
-    def run_sql(self, sql, *parameters):
-        """Run `sql`, with `%s` parameters, as the runtime role in this user's context."""
-        database_url = self.factory.settings.database_url
-        with psycopg.connect(database_url) as connection:
+    @contextmanager
+    def connect(self):
+        """Open a transaction as the runtime role in this user's context."""
+        with psycopg.connect(self.factory.settings.database_url) as connection:
             connection.execute(
                 """SELECT set_config('app.user_id', %s, true),
                     set_config('app.school_id', %s, true), set_config('app.now', %s, true)""",
                 [str(self.id), str(self.member.school_id), self.factory.clock.now.isoformat()],
             )
+            yield connection
+
+    def run_sql(self, sql, *parameters):
+        """Run `sql`, with `%s` parameters, as the runtime role in this user's context."""
+        with self.connect() as connection:
             cursor = connection.cursor(row_factory=namedtuple_row).execute(sql, parameters or None)
             return cursor.fetchall() if cursor.description else []
 

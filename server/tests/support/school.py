@@ -32,6 +32,16 @@ def list_other_profiles(*profiles):
     return [profile for profile in PROFILES if profile not in profiles]
 
 
+def add_user(factory, school_id, profile, full_name="سالم الحربي"):
+    role, kinds = PROFILES[profile]
+    member = factory.add(StaffMember(school_id=school_id, full_name=full_name, role=Role(role)))
+    factory.add(
+        StaffDetail(school_id=school_id, staff_id=member.id, email=generate_email()),
+        *(Assignment(school_id=school_id, staff_id=member.id, kind=kind) for kind in kinds),
+    )
+    return factory.sign_in(member)
+
+
 class SchoolFixture:
     """A school in term, with seven 45-minute periods from 07:00 and a recess after the third.
 
@@ -61,15 +71,7 @@ class SchoolFixture:
 
     def add_user(self, profile, full_name="سالم الحربي"):
         """Add a staff member of one of `PROFILES`, signed in. A new teacher has no classes."""
-        role, kinds = PROFILES[profile]
-        member = self.factory.add(
-            StaffMember(school_id=self.id, full_name=full_name, role=Role(role))
-        )
-        self.factory.add(
-            StaffDetail(school_id=self.id, staff_id=member.id, email=generate_email()),
-            *(Assignment(school_id=self.id, staff_id=member.id, kind=kind) for kind in kinds),
-        )
-        return self.factory.sign_in(member)
+        return add_user(self.factory, self.id, profile, full_name)
 
     def add_class(self, grade, section):
         return self.factory.add(SchoolClass(school_id=self.id, grade=grade, section=section))
