@@ -79,7 +79,8 @@ def map_ids_to_tables(world, user):
         WHERE table_schema = 'public' AND column_name = 'id' AND data_type = 'uuid'
     """)
     ids = " UNION ALL ".join(
-        f"SELECT id::text, '{table}' FROM {table} AS item WHERE {build_row_filter(world, table, user)}"
+        f"""SELECT id::text, '{table}' FROM {table} AS item
+        WHERE {build_row_filter(world, table, user)}"""
         for (table,) in tables
     )
     return dict(map(tuple, world.factory.run_sql(ids)))

@@ -47,6 +47,7 @@ ID_TABLES = {
     "parent_id": "framework_item",
     "pass_id": "classroom_pass",
     "permit_id": "exit_permit",
+    "recipient_id": "student",
     "recognition_id": "recognition",
     "schedule_id": "bell_schedule",
     "staff_id": "staff_member",
@@ -59,7 +60,9 @@ ID_TABLES = {
 }
 QUERIES = {
     "key": "SELECT id FROM media WHERE school_id = :school_id",
-    "new_teacher_id": "SELECT id FROM staff_member WHERE school_id = :school_id AND role = 'deputy'",
+    "new_teacher_id": """
+        SELECT id FROM staff_member WHERE school_id = :school_id AND role = 'deputy'
+    """,
     "sheet_id": """
         SELECT concat_ws('_', class_id, date, period_index) FROM lesson_sheet
         WHERE school_id = :school_id AND is_recorded ORDER BY starts_at DESC
@@ -142,4 +145,7 @@ class RequestBuilder:
         content = operation.get("requestBody", {}).get("content", {})
         if "application/json" in content:
             options["json"] = self.build_value(content["application/json"]["schema"], "body")
+        if "multipart/form-data" in content:
+            options["data"] = self.build_value(content["multipart/form-data"]["schema"], "body")
+            options["files"] = {"file": options["data"].pop("file").encode()}
         return path, options

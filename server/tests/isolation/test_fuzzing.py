@@ -6,6 +6,7 @@ import pytest
 import schemathesis
 from hypothesis import HealthCheck, settings
 
+from dawam.features.schools.models import Assignment
 from dev.openapi import OPENAPI_PATH
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "5"))
@@ -18,10 +19,8 @@ schema.config.phases.coverage.enabled = False
 def user(shared_world):
     """A principal with student affairs, who passes the most permission checks."""
     principal = shared_world.add_member("principal")
-    shared_world.factory.run_sql(
-        "INSERT INTO assignment (school_id, staff_id, kind) VALUES (:school, :id, 'student_affairs')",
-        school=shared_world.school_id,
-        id=principal.id,
+    shared_world.factory.add(
+        Assignment(school_id=shared_world.school_id, staff_id=principal.id, kind="student_affairs")
     )
     return principal
 
