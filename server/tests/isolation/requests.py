@@ -1,6 +1,7 @@
 """Builds one request for each operation of the OpenAPI file, aimed at a school's real records."""
 
 import json
+import secrets
 from datetime import timedelta
 from functools import cache
 from uuid import uuid4
@@ -129,6 +130,8 @@ class RequestBuilder:
                 return True
         if schema.get("format") == "uuid":
             return self.build_id(name)
+        if name == "id":
+            return f"item_{secrets.token_hex(4)}"
         if name == "sheet_id":
             return self.find_value(name)
         return TEXT_BY_NAME.get(name) or TEXT_BY_FORMAT.get(schema.get("format"), "x" * 12)
