@@ -23,10 +23,9 @@ export function generateAnswers(questionCount: number, isHarsh: boolean, random:
   for (let questionIndex = 0; questionIndex < questionCount; questionIndex++) {
     const addMark = (optionIndex: number, shape: MarkShape, darkness: number) =>
       filled.marks.push({ questionIndex, optionIndex, shape, darkness });
-    const isUnusual = isHarsh && random.getBoolean(0.3);
-    // Both marks of a double have one shape: a faint tick beside a fill reads as an erasure.
-    const shape = isUnusual ? UNTIDY_SHAPES[random.getIndex(UNTIDY_SHAPES.length)]! : usualShape;
     const addAnswer = (optionIndex: number) => {
+      const isUnusual = isHarsh && random.getBoolean(0.3);
+      const shape = isUnusual ? UNTIDY_SHAPES[random.getIndex(UNTIDY_SHAPES.length)]! : usualShape;
       addMark(optionIndex, shape, pressure * random.getFloat(isHarsh ? 0.7 : 0.88, 1.08));
     };
     const option = random.getIndex(OPTION_COUNT);

@@ -77,6 +77,14 @@ for (const [name, marks, expectedAnswer, expectedReason] of FIRST_ROWS) {
   });
 }
 
+test('flags a fill beside a tick that blur has smoothed', async () => {
+  const marks = [createMark(0, 1), createMark(0, 3, 'tick'), ...LATER_MARKS];
+
+  const result = await readPhoto(await takePhoto({ blur: 0.002 }, marks));
+
+  expect(result).toMatchObject({ flags: [{ index: 0, optionIndexes: [1, 3] }] });
+});
+
 test('lists both options of a double mark', async () => {
   const photo = await takePhoto({}, [createMark(0, 3), createMark(0, 1), ...LATER_MARKS]);
 

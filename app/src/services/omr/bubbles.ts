@@ -10,6 +10,8 @@ export interface BubbleMeasurement {
   fill: number;
   /** The mean of the darkest fifth of the inside, which a thin stroke raises. */
   stroke: number;
+  /** The standard deviation of the inside's difference from the block's mean empty bubble. */
+  unevenness: number;
   outline: number;
   /** The paper at the four diagonal corners; dark under a scribble. */
   surround: number;
@@ -49,26 +51,43 @@ const BOUNDARY = listOffsets(BUBBLE_PITCH / 2, BUBBLE_PITCH / 2 + 0.25).filter(
 );
 const ALIGNMENTS = listOffsets(0, (MAX_ALIGNMENT + 0.3) * STEP);
 
-/** Returns the index offset at which the outlines of the emptier half of the bubbles match best. */
-function alignBubbles(darkness: Float32Array, centers: number[]): number {
+function selectEmptierHalf(darkness: Float32Array, centers: number[]): number[] {
   const fills = new Map(centers.map((center) => [center, getMeanAt(darkness, center, INSIDE)]));
-  const emptyCenters = selectHighest(centers, centers.length / 2, (center) => -fills.get(center)!);
+  return selectHighest(centers, centers.length / 2, (center) => -fills.get(center)!);
+}
+
+/** Returns the index offset at which the outlines at `emptyCenters` match best. */
+function alignBubbles(darkness: Float32Array, emptyCenters: number[]): number {
   const matches = ALIGNMENTS.map((offset) =>
     getMean(emptyCenters.map((center) => getMeanAt(darkness, center + offset, OUTLINE))),
   );
   return ALIGNMENTS[matches.indexOf(Math.max(...matches))]!;
 }
 
+function measureUnevenness(darkness: Float32Array, center: number, emptyInside: number[]): number {
+  const count = INSIDE.length;
+  let sum = 0;
+  let squareSum = 0;
+  for (let index = 0; index < count; index++) {
+    const difference = darkness[center + INSIDE[index]!]! - emptyInside[index]!;
+    sum += difference;
+    squareSum += difference * difference;
+  }
+  return Math.sqrt(Math.max(0, squareSum / count - (sum / count) ** 2));
+}
+
 function measureBubble(
   darkness: Float32Array,
   paper: Float32Array,
   center: number,
+  emptyInside: number[],
 ): BubbleMeasurement {
   const cornerLuminances = CORNERS.map((offsets) => getMeanAt(paper, center, offsets));
   const inside = Float32Array.from(INSIDE, (offset) => darkness[center + offset]!).sort();
   return {
     fill: getMeanAt(darkness, center, INSIDE),
     stroke: getMean(Array.from(inside.subarray(Math.floor(inside.length * 0.8)))),
+    unevenness: measureUnevenness(darkness, center, emptyInside),
     outline: getMeanAt(darkness, center, OUTLINE),
     surround: getMedian(CORNERS.map((offsets) => getMeanAt(darkness, center, offsets))),
     crossing: Math.max(
@@ -102,8 +121,10 @@ export function measureBlock(
       ({ x, y }) => Math.round((y - origin.y) / STEP) * WIDTH + Math.round((x - origin.x) / STEP),
     ),
   );
-  const alignment = alignBubbles(darkness, centers.flat());
+  const emptyCenters = selectEmptierHalf(darkness, centers.flat());
+  const alignment = alignBubbles(darkness, emptyCenters);
+  const emptyInside = INSIDE.map((offset) => getMeanAt(darkness, alignment + offset, emptyCenters));
   return centers.map((row) =>
-    row.map((center) => measureBubble(darkness, paper, center + alignment)),
+    row.map((center) => measureBubble(darkness, paper, center + alignment, emptyInside)),
   );
 }

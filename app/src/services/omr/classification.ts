@@ -1,5 +1,6 @@
 // Turns bubble measurements into answers. A doubtful row is flagged, never silently decided.
 import type { BubbleMeasurement } from './bubbles';
+import { isEvenTrace } from './erasures';
 import { clamp, getMean, getQuantile, selectHighest } from './statistics';
 import type { FlagReason } from './types';
 import { getEmptyBubble, isBlockAligned, isRowVisible, selectEmptiest } from './visibility';
@@ -16,6 +17,8 @@ interface Mark {
   fill: number;
   /** The darkness is concentrated, as in a tick, a cross or a partial fill. */
   isStroke: boolean;
+  /** The darkness is demonstrably even, as in an erasure. */
+  isEven: boolean;
   /** A shadow could account for the darkness. */
   mayBeShadow: boolean;
   isOnShadowEdge: boolean;
@@ -33,10 +36,15 @@ interface Thresholds {
 const ERASURE_FILL = 0.23;
 const CERTAIN_FILL = 0.33;
 const MIN_FILL = 0.06;
+/** A lighter trace is within the noise of an empty bubble. */
+const MIN_TRACE_FILL = 0.035;
 const STRICT_CERTAIN_FILL = 0.45;
 const MAX_UNCERTAIN_SHARE = 0.15;
+/** With more uncertain rows the student may tick, so even a smooth trace is not trusted. */
+const MAX_TIDY_UNCERTAIN_SHARE = 0.05;
 const MIN_STROKE_EXCESS = 0.16;
 // The second darkest bubble's fill as a share of the darkest one's.
+const TRACE_RATIO = 0.11;
 const CONTESTED_RATIO = 0.42;
 const DOUBLE_RATIO = 0.55;
 const EQUAL_RATIO = 0.72;
@@ -51,6 +59,8 @@ function rankMarks(row: BubbleMeasurement[], empty: BubbleMeasurement, ink: numb
   const rowBaseline = getMean(selectEmptiest(row).map(({ fill }) => fill));
   const baseline = clamp(rowBaseline, empty.fill - 0.05, empty.fill + 0.03);
   const range = Math.max(ink, MIN_INK_DARKNESS) - baseline;
+  // An edge that is deep enough to imitate a mark can also hide one in another bubble.
+  const rowShade = Math.max(...row.map(({ shade }) => shade));
   const marks = row.map((bubble, optionIndex) => {
     const darkness = bubble.fill - baseline;
     const strokeExcess = bubble.stroke - bubble.fill - (empty.stroke - empty.fill);
@@ -61,8 +71,9 @@ function rankMarks(row: BubbleMeasurement[], empty: BubbleMeasurement, ink: numb
       fill,
       isOnShadowEdge: bubble.shade > MIN_EDGE_SHADE,
       isStroke: fill > MIN_FILL && strokeExcess / range > MIN_STROKE_EXCESS,
+      isEven: isEvenTrace(bubble, empty, ink),
       mayBeShadow:
-        darkness < 0.55 * bubble.shade ||
+        darkness < 0.55 * rowShade ||
         bubble.crossing - empty.crossing > 0.33 * darkness ||
         bubble.surround - empty.surround > 0.22 * darkness,
     };
@@ -114,11 +125,26 @@ function decideRow(marks: Mark[], { marked, clear }: Thresholds): RowDecision {
   };
 }
 
-/** `inkDarkness` is the darkness of solid print in this photo. */
-export function classifyRows(blocks: BubbleMeasurement[][][], inkDarkness: number): RowDecision[] {
+/** Flags an unflagged answer beside a trace that may be a tick made with the same pen. */
+function flagTraces(decision: RowDecision, marks: Mark[], isUntidy: boolean): RowDecision {
+  const [first, ...others] = marks as [Mark, ...Mark[]];
+  const traceFill = Math.max(MIN_TRACE_FILL, TRACE_RATIO * first.fill);
+  const traces = others.filter(({ fill, isEven }) => fill >= traceFill && (isUntidy || !isEven));
+  if (decision.reason !== null || traces.length === 0) return decision;
+  return { ...decision, reason: 'uncertain', optionIndexes: listOptions([first, ...traces]) };
+}
+
+/** A row outside `registeredBlocks` is flagged. `inkDarkness` is the darkness of solid print in this photo. */
+export function classifyRows(
+  blocks: BubbleMeasurement[][][],
+  registeredBlocks: BubbleMeasurement[][][],
+  inkDarkness: number,
+): RowDecision[] {
   const rows = blocks.flat();
   const empty = getEmptyBubble(rows);
-  const alignedRows = new Set(blocks.filter((block) => isBlockAligned(block, empty)).flat());
+  const alignedRows = new Set(
+    registeredBlocks.filter((block) => isBlockAligned(block, empty)).flat(),
+  );
   const rankedRows = rows.map((row) => rankMarks(row, empty, inkDarkness));
   const thresholds = getThresholds(rankedRows.map((marks) => marks[0]!.fill));
   const decisions = rankedRows.map((marks, index): RowDecision => {
@@ -129,10 +155,15 @@ export function classifyRows(blocks: BubbleMeasurement[][][], inkDarkness: numbe
       : { ...decision, reason: 'uncertain' };
   });
 
-  // Many doubtful rows mean faint marks or a poor photo, where a trace may be an answer.
   const uncertainCount = decisions.filter(({ reason }) => reason === 'uncertain').length;
-  if (uncertainCount <= MAX_UNCERTAIN_SHARE * rows.length) return decisions;
-  return decisions.map((decision, index) => {
+  const isUntidy = uncertainCount > MAX_TIDY_UNCERTAIN_SHARE * rows.length;
+  const checkedDecisions = decisions.map((decision, index) =>
+    flagTraces(decision, rankedRows[index]!, isUntidy),
+  );
+
+  // Many doubtful rows mean faint marks or a poor photo, where a trace may be an answer.
+  if (uncertainCount <= MAX_UNCERTAIN_SHARE * rows.length) return checkedDecisions;
+  return checkedDecisions.map((decision, index) => {
     const [first, second] = rankedRows[index] as [Mark, Mark];
     const isBeyondDoubt = first.fill >= STRICT_CERTAIN_FILL && second.fill < MIN_FILL;
     return { ...decision, reason: decision.reason ?? (isBeyondDoubt ? null : 'uncertain') };

@@ -79,3 +79,15 @@ export function samplePage(image: GrayImage, project: Projection, { x, y }: Poin
 export function getDarkness(luminance: number, paperLuminance: number): number {
   return 1 - (luminance + 1) / (paperLuminance + 1);
 }
+
+/** Returns how much darker `center` is than the points `distance` to its left and right. */
+export function measureFeature(
+  image: GrayImage,
+  project: Projection,
+  center: Point,
+  distance: number,
+) {
+  const sampleAt = (offset: number) =>
+    samplePage(image, project, { x: center.x + offset, y: center.y });
+  return Math.max(0, getDarkness(sampleAt(0), Math.min(sampleAt(-distance), sampleAt(distance))));
+}

@@ -11,7 +11,9 @@ export interface Marker extends Point {
 }
 
 /** Radii of the ring's centre line, from a page of a quarter of the frame to one that fills it. */
-const PROBE_RADII = [4, 5, 6.5, 8.5, 11, 15, 20, 27];
+export const PROBE_RADII = [4, 5, 6.5, 8.5, 11, 15, 20, 27];
+/** For the far corners of a small, tilted page. These radii visit every pixel, which is slow. */
+export const DISTANT_PROBE_RADII = [3, 3.7, 5, 6.5];
 const MAX_RING_BRIGHTNESS_RATIO = 0.87;
 const MAX_SEED_COUNT = 800;
 const MAX_RING_COUNT = 80;
@@ -119,9 +121,9 @@ function removeOverlaps(markers: Marker[], maxCount: number): Marker[] {
 }
 
 /** Returns the likeliest corner markers, best first. Some may be clutter. */
-export function findMarkers(image: GrayImage): Marker[] {
+export function findMarkers(image: GrayImage, probeRadii: number[]): Marker[] {
   const getScore = (marker: Marker) => marker.score;
-  const seeds = PROBE_RADII.flatMap((radius) => findSeeds(image, radius));
+  const seeds = probeRadii.flatMap((radius) => findSeeds(image, radius));
   const rings = removeOverlaps(selectHighest(seeds, MAX_SEED_COUNT, getScore), MAX_RING_COUNT)
     .map((seed) => fitRing(image, fitRing(image, seed, seed.radius), seed.radius))
     .filter((ring) => ring.score >= MIN_MARKER_SCORE);

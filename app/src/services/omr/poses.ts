@@ -1,15 +1,14 @@
 import {
   createHomography,
   getAreaScale,
-  getDarkness,
   getDistance,
-  samplePage,
+  measureFeature,
   type Projection,
 } from './geometry';
 import { MARKER_CENTERS, MARKER_OUTER_RADIUS, ORIENTATION_BAR, REGISTRATION_MARKS } from './layout';
 import type { Marker } from './markers';
 import { getMean, selectHighest } from './statistics';
-import type { GrayImage, Point } from './types';
+import type { GrayImage } from './types';
 
 /** One way in which a flat page could lie in the photo. */
 export interface Pose {
@@ -54,13 +53,6 @@ function getSizeRatio(corners: Marker[]): number {
     return Math.max(ratio, 1 / ratio);
   });
   return Math.max(...ratios);
-}
-
-/** Returns how much darker `center` is than the points `distance` to its left and right. */
-function measureFeature(image: GrayImage, project: Projection, center: Point, distance: number) {
-  const sampleAt = (offset: number) =>
-    samplePage(image, project, { x: center.x + offset, y: center.y });
-  return Math.max(0, getDarkness(sampleAt(0), Math.min(sampleAt(-distance), sampleAt(distance))));
 }
 
 /** Scores the features that are close enough to a marker for curl not to move them. */

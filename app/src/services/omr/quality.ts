@@ -1,4 +1,5 @@
 import type { BubbleMeasurement } from './bubbles';
+import { getSharpness } from './erasures';
 import { getDarkness, listCirclePoints, samplePage, type Projection } from './geometry';
 import { MARKER_CENTERS, MARKER_INNER_RADIUS, MARKER_OUTER_RADIUS } from './layout';
 import type { Marker } from './markers';
@@ -13,7 +14,11 @@ const SHARP_MARKER_SCORE = 0.55;
 /** In pixels. A smaller marker belongs to a page that is too far from the camera. */
 const MIN_NEAR_MARKER_RADIUS = 8;
 const BLURRED_MARKER_SCORE = 0.3;
-const MIN_OUTLINE_CONTRAST = 0.025;
+/** Negative, because fills stay readable after blur has merged an outline with its inside. */
+const MIN_SHARPNESS = -0.02;
+/** An empty bubble's noise as a share of the ink, above which the outlines must be visible. */
+const MAX_BLURRED_NOISE = 0.06;
+const MIN_NOISY_SHARPNESS = 0.025;
 const LUMINANCE_SAMPLE_COUNT = 500;
 
 export function isTooDark({ pixels }: GrayImage): boolean {
@@ -55,8 +60,11 @@ export function measureExposure(image: GrayImage, project: Projection) {
   };
 }
 
-/** Returns false when blur or noise has merged an empty bubble's outline with its inside. */
+/** Returns false when blur or noise could hide a light mark. */
 export function isResolved(emptyBubble: BubbleMeasurement, inkDarkness: number): boolean {
-  const { outline, fill } = emptyBubble;
-  return inkDarkness > 2 * fill && outline - fill >= MIN_OUTLINE_CONTRAST * inkDarkness;
+  const isNoisy = emptyBubble.unevenness > MAX_BLURRED_NOISE * inkDarkness;
+  const minimumSharpness = isNoisy ? MIN_NOISY_SHARPNESS : MIN_SHARPNESS;
+  return (
+    inkDarkness > 2 * emptyBubble.fill && getSharpness(emptyBubble, inkDarkness) >= minimumSharpness
+  );
 }

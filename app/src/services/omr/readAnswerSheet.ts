@@ -3,12 +3,20 @@ import { classifyRows } from './classification';
 import { readSheetCode } from './codeReading';
 import type { Projection } from './geometry';
 import { getQuestionBlocks, PAGE } from './layout';
-import { findMarkers } from './markers';
+import { DISTANT_PROBE_RADII, findMarkers, PROBE_RADII, type Marker } from './markers';
 import { decodePhoto } from './photo';
 import { listPoses } from './poses';
 import { explainMissingSheet, isResolved, isTooDark, measureExposure } from './quality';
 import { registerPage } from './registration';
-import type { ExamIdentity, GrayImage, SheetCode, SheetRejection, SheetResult } from './types';
+import { isBlockRegistered, listVerifiedMarks } from './registrationCheck';
+import type {
+  ExamIdentity,
+  GrayImage,
+  Point,
+  SheetCode,
+  SheetRejection,
+  SheetResult,
+} from './types';
 import { getEmptyBubble } from './visibility';
 
 /** Awaited between steps, so that the caller can let the screen update. */
@@ -18,16 +26,17 @@ interface LocatedSheet {
   rejection: null;
   code: SheetCode;
   project: Projection;
+  verifiedMarks: Point[];
 }
 
 const BLOCKS_PER_STEP = 5;
 
 /** Tries each pose until one shows the registration marks and a valid code. */
-async function locateSheet(
+async function fitSheet(
   image: GrayImage,
+  markers: Marker[],
   yieldControl?: YieldControl,
-): Promise<LocatedSheet | SheetRejection> {
-  const markers = findMarkers(image);
+): Promise<LocatedSheet | SheetRejection | null> {
   let isPageFound = false;
   for (const pose of listPoses(image, markers)) {
     await yieldControl?.();
@@ -35,10 +44,25 @@ async function locateSheet(
     if (!project) continue;
     isPageFound = true;
     const code = readSheetCode(image, project);
-    if (code)
-      return pose.isMirrored ? { rejection: 'mirrored' } : { rejection: null, code, project };
+    if (!code) continue;
+    if (pose.isMirrored) return { rejection: 'mirrored' };
+    const verifiedMarks = listVerifiedMarks(image, project, pose.project);
+    return { rejection: null, code, project, verifiedMarks };
   }
-  return { rejection: isPageFound ? 'unreadable_code' : explainMissingSheet(image, markers) };
+  return isPageFound ? { rejection: 'unreadable_code' } : null;
+}
+
+/** Searches for small markers only when the faster search finds no page. */
+async function locateSheet(
+  image: GrayImage,
+  yieldControl?: YieldControl,
+): Promise<LocatedSheet | SheetRejection> {
+  const markers = findMarkers(image, PROBE_RADII);
+  const sheet = await fitSheet(image, markers, yieldControl);
+  if (sheet) return sheet;
+  await yieldControl?.();
+  const distantSheet = await fitSheet(image, findMarkers(image, DISTANT_PROBE_RADII), yieldControl);
+  return distantSheet ?? { rejection: explainMissingSheet(image, markers) };
 }
 
 /** Reads a photo of one of `exam`'s answer sheets. The result depends only on the arguments. */
@@ -49,7 +73,7 @@ export async function readAnswerSheet(
 ): Promise<SheetResult> {
   const sheet = await locateSheet(image, yieldControl);
   if (sheet.rejection !== null) return sheet;
-  const { code, project } = sheet;
+  const { code, project, verifiedMarks } = sheet;
   if (code.examNumber !== exam.examNumber) return { rejection: 'other_exam' };
   if (code.questionCount !== exam.questionCount) return { rejection: 'other_question_count' };
 
@@ -57,7 +81,8 @@ export async function readAnswerSheet(
   if (isUnderexposed) return { rejection: 'too_dark' };
 
   const blocks: BubbleMeasurement[][][] = [];
-  for (const [index, block] of getQuestionBlocks(code).entries()) {
+  const questionBlocks = getQuestionBlocks(code);
+  for (const [index, block] of questionBlocks.entries()) {
     if (index % BLOCKS_PER_STEP === 0) await yieldControl?.();
     blocks.push(measureBlock(image, project, block));
   }
@@ -65,7 +90,10 @@ export async function readAnswerSheet(
     return { rejection: isTooDark(image) ? 'too_dark' : 'too_blurred' };
   }
 
-  const decisions = classifyRows(blocks, inkDarkness);
+  const registeredBlocks = blocks.filter((_, index) =>
+    isBlockRegistered(questionBlocks[index]!, verifiedMarks),
+  );
+  const decisions = classifyRows(blocks, registeredBlocks, inkDarkness);
   const { width, height } = PAGE;
   return {
     rejection: null,

@@ -9,6 +9,7 @@ const MIN_OUTLINE_SHARE = 0.4;
 const MIN_RING_SHARE = 0.25;
 const MIN_LINE_SHARE = 0.55;
 const OUTLINE_NOISE = 0.02;
+const RING_NOISE = 0.04;
 
 export function selectEmptiest(row: BubbleMeasurement[]): BubbleMeasurement[] {
   return selectHighest(row, 2, ({ fill }) => -fill);
@@ -22,6 +23,7 @@ export function getEmptyBubble(rows: BubbleMeasurement[][]): BubbleMeasurement {
   return {
     fill: getTypical('fill'),
     stroke: getTypical('stroke'),
+    unevenness: getTypical('unevenness'),
     outline: getTypical('outline'),
     surround: getTypical('surround'),
     crossing: getTypical('crossing'),
@@ -32,7 +34,9 @@ export function getEmptyBubble(rows: BubbleMeasurement[][]): BubbleMeasurement {
 /** Returns false when glare, an object, a scribble or misalignment affects the row. */
 export function isRowVisible(row: BubbleMeasurement[], empty: BubbleMeasurement): boolean {
   const ringContrast = getMean(selectEmptiest(row).map(({ fill, outline }) => outline - fill));
-  if (ringContrast < MIN_RING_SHARE * (empty.outline - empty.fill)) return false;
+  const typicalContrast = empty.outline - empty.fill;
+  const tolerance = Math.max((1 - MIN_RING_SHARE) * typicalContrast, RING_NOISE);
+  if (ringContrast < typicalContrast - tolerance) return false;
 
   const minimumContrast = MIN_OUTLINE_SHARE * (empty.outline - empty.surround) - OUTLINE_NOISE;
   return row.every(
