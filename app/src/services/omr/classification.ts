@@ -134,6 +134,10 @@ function flagTraces(decision: RowDecision, marks: Mark[], isUntidy: boolean): Ro
   return { ...decision, reason: 'uncertain', optionIndexes: listOptions([first, ...traces]) };
 }
 
+function getUncertainShare(decisions: RowDecision[]): number {
+  return decisions.filter(({ reason }) => reason === 'uncertain').length / decisions.length;
+}
+
 /** A row outside `registeredBlocks` is flagged. `inkDarkness` is the darkness of solid print in this photo. */
 export function classifyRows(
   blocks: BubbleMeasurement[][][],
@@ -155,14 +159,16 @@ export function classifyRows(
       : { ...decision, reason: 'uncertain' };
   });
 
-  const uncertainCount = decisions.filter(({ reason }) => reason === 'uncertain').length;
-  const isUntidy = uncertainCount > MAX_TIDY_UNCERTAIN_SHARE * rows.length;
-  const checkedDecisions = decisions.map((decision, index) =>
-    flagTraces(decision, rankedRows[index]!, isUntidy),
-  );
+  const flagAllTraces = (isUntidy: boolean) =>
+    decisions.map((decision, index) => flagTraces(decision, rankedRows[index]!, isUntidy));
+  const tidyDecisions = flagAllTraces(false);
+  const checkedDecisions =
+    getUncertainShare(tidyDecisions) > MAX_TIDY_UNCERTAIN_SHARE
+      ? flagAllTraces(true)
+      : tidyDecisions;
 
   // Many doubtful rows mean faint marks or a poor photo, where a trace may be an answer.
-  if (uncertainCount <= MAX_UNCERTAIN_SHARE * rows.length) return checkedDecisions;
+  if (getUncertainShare(decisions) <= MAX_UNCERTAIN_SHARE) return checkedDecisions;
   return checkedDecisions.map((decision, index) => {
     const [first, second] = rankedRows[index] as [Mark, Mark];
     const isBeyondDoubt = first.fill >= STRICT_CERTAIN_FILL && second.fill < MIN_FILL;

@@ -1,7 +1,13 @@
 import type { BubbleMeasurement } from './bubbles';
 import { getSharpness } from './erasures';
-import { getDarkness, listCirclePoints, samplePage, type Projection } from './geometry';
-import { MARKER_CENTERS, MARKER_INNER_RADIUS, MARKER_OUTER_RADIUS } from './layout';
+import {
+  getAreaScale,
+  getDarkness,
+  listCirclePoints,
+  samplePage,
+  type Projection,
+} from './geometry';
+import { MARKER_CENTERS, MARKER_INNER_RADIUS, MARKER_OUTER_RADIUS, PAGE } from './layout';
 import type { Marker } from './markers';
 import { getMedian, getQuantile } from './statistics';
 import type { GrayImage, RejectionCode } from './types';
@@ -14,11 +20,13 @@ const SHARP_MARKER_SCORE = 0.55;
 /** In pixels. A smaller marker belongs to a page that is too far from the camera. */
 const MIN_NEAR_MARKER_RADIUS = 8;
 const BLURRED_MARKER_SCORE = 0.3;
-/** Negative, because fills stay readable after blur has merged an outline with its inside. */
-const MIN_SHARPNESS = -0.02;
+const MIN_SHARPNESS = 0.025;
+/** Negative, because fills stay readable after low resolution has merged an outline with its inside. */
+const MIN_DISTANT_SHARPNESS = -0.02;
+/** On a nearer page, lost outlines mean camera shake or defocus, not low resolution. */
+const MAX_DISTANT_PIXELS_PER_MM = 2.2;
 /** An empty bubble's noise as a share of the ink, above which the outlines must be visible. */
-const MAX_BLURRED_NOISE = 0.06;
-const MIN_NOISY_SHARPNESS = 0.025;
+const MAX_DISTANT_NOISE = 0.06;
 const LUMINANCE_SAMPLE_COUNT = 500;
 
 export function isTooDark({ pixels }: GrayImage): boolean {
@@ -61,9 +69,15 @@ export function measureExposure(image: GrayImage, project: Projection) {
 }
 
 /** Returns false when blur or noise could hide a light mark. */
-export function isResolved(emptyBubble: BubbleMeasurement, inkDarkness: number): boolean {
-  const isNoisy = emptyBubble.unevenness > MAX_BLURRED_NOISE * inkDarkness;
-  const minimumSharpness = isNoisy ? MIN_NOISY_SHARPNESS : MIN_SHARPNESS;
+export function isResolved(
+  emptyBubble: BubbleMeasurement,
+  inkDarkness: number,
+  project: Projection,
+): boolean {
+  const areaScale = getAreaScale(project, { x: PAGE.width / 2, y: PAGE.height / 2 });
+  const isDistant = Math.sqrt(areaScale) < MAX_DISTANT_PIXELS_PER_MM;
+  const isNoisy = emptyBubble.unevenness > MAX_DISTANT_NOISE * inkDarkness;
+  const minimumSharpness = isDistant && !isNoisy ? MIN_DISTANT_SHARPNESS : MIN_SHARPNESS;
   return (
     inkDarkness > 2 * emptyBubble.fill && getSharpness(emptyBubble, inkDarkness) >= minimumSharpness
   );

@@ -86,7 +86,7 @@ export async function readAnswerSheet(
     if (index % BLOCKS_PER_STEP === 0) await yieldControl?.();
     blocks.push(measureBlock(image, project, block));
   }
-  if (!isResolved(getEmptyBubble(blocks.flat()), inkDarkness)) {
+  if (!isResolved(getEmptyBubble(blocks.flat()), inkDarkness, project)) {
     return { rejection: isTooDark(image) ? 'too_dark' : 'too_blurred' };
   }
 
