@@ -35,6 +35,9 @@ export interface Trial {
   outcome: Outcome;
   singleMarkCount: number;
   flaggedSingleMarkCount: number;
+  /** The single marks that have an erasure in their row. They are among `singleMarkCount`. */
+  correctedMarkCount: number;
+  flaggedCorrectedMarkCount: number;
 }
 
 const QUESTION_COUNTS = { ar: [1, 10, 20, 37, 60, 100], en: [3, 25, 81, 100] };
@@ -79,15 +82,21 @@ function getOutcome(result: SheetResult, seatNumber: number, expected: (number |
 }
 
 async function runTrial(sheet: PrintedSheet, seed: number, severity: Severity): Promise<Trial> {
-  const { jpeg, expectedAnswers } = await createScan(sheet, seed, severity);
+  const { jpeg, expectedAnswers, marks } = await createScan(sheet, seed, severity);
   const result = await readAnswerSheetPhoto(jpeg, sheet.code);
   const isRead = result.rejection === null;
   const flags = isRead ? result.flags : [];
+  const correctedIndexes = marks
+    .filter((mark) => isRead && mark.shape === 'erasure')
+    .map((mark) => mark.questionIndex)
+    .filter((index) => expectedAnswers[index] !== null);
   return {
     seed,
     outcome: getOutcome(result, sheet.code.seatNumber, expectedAnswers),
     singleMarkCount: isRead ? expectedAnswers.filter((answer) => answer !== null).length : 0,
     flaggedSingleMarkCount: flags.filter(({ index }) => expectedAnswers[index] !== null).length,
+    correctedMarkCount: correctedIndexes.length,
+    flaggedCorrectedMarkCount: flags.filter(({ index }) => correctedIndexes.includes(index)).length,
   };
 }
 
@@ -95,7 +104,13 @@ async function runTrial(sheet: PrintedSheet, seed: number, severity: Severity): 
 export async function evaluateReader(firstSeed: number, count: number, severity: Severity) {
   const sheets = [...(await printSheets('ar')), ...(await printSheets('en'))];
   const seeds: Record<Outcome, number[]> = { exact: [], flagged: [], rejected: [], wrong: [] };
-  const summary = { seeds, singleMarkCount: 0, flaggedSingleMarkCount: 0 };
+  const summary = {
+    seeds,
+    singleMarkCount: 0,
+    flaggedSingleMarkCount: 0,
+    correctedMarkCount: 0,
+    flaggedCorrectedMarkCount: 0,
+  };
   let nextSeed = firstSeed;
   const runTrials = async () => {
     while (nextSeed < firstSeed + count) {
@@ -104,6 +119,8 @@ export async function evaluateReader(firstSeed: number, count: number, severity:
       seeds[trial.outcome].push(seed);
       summary.singleMarkCount += trial.singleMarkCount;
       summary.flaggedSingleMarkCount += trial.flaggedSingleMarkCount;
+      summary.correctedMarkCount += trial.correctedMarkCount;
+      summary.flaggedCorrectedMarkCount += trial.flaggedCorrectedMarkCount;
     }
   };
   // With two trials in flight, sharp's threads work while JavaScript runs.
