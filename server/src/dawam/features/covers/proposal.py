@@ -106,18 +106,26 @@ def propose_covers(
     limit and the ranking of the later ones.
     """
     teachers_by_id = {teacher.id: teacher for teacher in teachers}
+    eligible_ids = {
+        period_index: {
+            teacher.id
+            for teacher in teachers_by_id.values()
+            if not find_exclusion(teacher, period_index, weekly_limit)
+        }
+        for period_index in {slot.period_index for slot in slots}
+    }
     pending_slots = list(slots)
     rankings: dict[UUID, Ranking] = {}
     while pending_slots:
-        by_period = {
-            period_index: rank_teachers(teachers_by_id.values(), period_index, weekly_limit)
-            for period_index in {slot.period_index for slot in pending_slots}
-        }
-        slot = min(pending_slots, key=lambda slot: len(by_period[slot.period_index].eligible))
+        slot = min(pending_slots, key=lambda slot: len(eligible_ids[slot.period_index]))
         pending_slots.remove(slot)
-        ranking = rankings[slot.cover_id] = by_period[slot.period_index]
+        ranking = rank_teachers(teachers_by_id.values(), slot.period_index, weekly_limit)
+        rankings[slot.cover_id] = ranking
         if ranking.first_choice:
-            teachers_by_id[ranking.first_choice.id] = ranking.first_choice.add_cover(
-                slot.period_index
-            )
+            chosen = ranking.first_choice.add_cover(slot.period_index)
+            teachers_by_id[chosen.id] = chosen
+            # A proposal changes the eligibility of the chosen teacher alone.
+            for period_index, teacher_ids in eligible_ids.items():
+                if find_exclusion(chosen, period_index, weekly_limit):
+                    teacher_ids.discard(chosen.id)
     return rankings

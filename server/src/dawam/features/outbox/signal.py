@@ -37,7 +37,9 @@ def create_queue(settings: Settings) -> ArqRedis:
     queue: ArqRedis = ArqRedis.from_url(settings.redis_url)
     queue.default_queue_name = get_queue_name(settings)
     # The default, pickle, would let whoever can write to Redis run code in the worker.
-    queue.job_serializer, queue.job_deserializer = to_json, from_json
+    # ARQ also serialises an exception, as the result of a signal that expired unread.
+    queue.job_serializer = partial(to_json, serialize_unknown=True)
+    queue.job_deserializer = from_json
     return queue
 
 
